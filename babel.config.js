@@ -1,0 +1,20 @@
+const {paths} = require('./tsconfig.json').compilerOptions;
+
+const removeWildcard = pattern => pattern.replace('/*', '');
+const alias = Object.fromEntries(
+  Object.entries(paths).map(([name, [target]]) => [
+    removeWildcard(name),
+    removeWildcard(target),
+  ]),
+);
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module-resolver', {alias, cwd: __dirname}],
+    // zod uses `export * as`.
+    '@babel/plugin-transform-export-namespace-from',
+    // Must be the last plugin.
+    'react-native-worklets/plugin',
+  ],
+};
