@@ -1,0 +1,10 @@
+//! Value types and rules. Nothing here does I/O or reads the clock.
+
+pub mod asset;
+pub mod curated;
+pub mod currency;
+pub mod history;
+pub mod search;
+mod splits;
+pub mod symbol;
+pub mod usage_event;
