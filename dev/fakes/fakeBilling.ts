@@ -23,7 +23,7 @@ export interface FakeBilling extends Billing {
   /** Makes the account own Pro without a call to `buy()`. */
   grantPurchase(): void;
   /** Hides the purchase from `isPro()` until `restore()` or `buy()` is called. */
-  simulateReinstall(): void;
+  simulateReinstall(): Promise<void>;
 }
 
 export interface FakeBillingOptions {
@@ -124,6 +124,9 @@ export function createFakeBilling({
       applyTransition({to: 'owned'});
       changeEmitter.emit();
     },
-    simulateReinstall: () => applyTransition({from: 'owned', to: 'restorable'}),
+    simulateReinstall: async () => {
+      applyTransition({from: 'owned', to: 'restorable'});
+      await latestState;
+    },
   };
 }

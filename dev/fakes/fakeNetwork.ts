@@ -7,19 +7,16 @@ import {createErrorResponse} from '../servers/errorResponse';
 import {createEmitter} from './emitter';
 
 /** Requests succeed under `unknown`. Under `unreachable` they fail while the monitor reports online. */
-export const NETWORK_CONDITIONS = [
-  'online',
-  'offline',
-  'unknown',
-  'unreachable',
-  'slow',
-  'timeout',
-  'notFound',
-  'rateLimited',
-  'serverError',
-] as const;
-
-export type NetworkCondition = (typeof NETWORK_CONDITIONS)[number];
+export type NetworkCondition =
+  | 'online'
+  | 'offline'
+  | 'unknown'
+  | 'unreachable'
+  | 'slow'
+  | 'timeout'
+  | 'notFound'
+  | 'rateLimited'
+  | 'serverError';
 
 export const SLOW_RESPONSE_DELAY_MS = 3000;
 
