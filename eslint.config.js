@@ -24,8 +24,9 @@ const LAYERS = Object.keys(ALLOWED_IMPORTS);
 const EXTRA_RESTRICTIONS = {
   components: [
     {
-      regex: '^(@|(\\.\\./)+)context/(?!(Theme|Format|Gradient)Context$)',
-      message: 'Components read only the theme, format and gradient contexts.',
+      regex: '^(@|(\\.\\./)+)context/(?!(Theme|Localizer|Gradient)Context$)',
+      message:
+        'Components read only the theme, localizer and gradient contexts.',
     },
   ],
   domain: [
