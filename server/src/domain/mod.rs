@@ -5,6 +5,7 @@ pub mod curated;
 pub mod currency;
 pub mod history;
 pub mod search;
+pub mod shared_scenario;
 mod splits;
 pub mod symbol;
 pub mod usage_event;

@@ -3,6 +3,7 @@
 mod error;
 mod extractors;
 mod handlers;
+mod pages;
 mod rate_limit;
 mod response_cache;
 
@@ -93,6 +94,7 @@ pub fn build_router(
         .layer(DefaultBodyLimit::max(MAX_BODY_BYTES));
 
     Router::from(build_api_router())
+        .merge(pages::build_router())
         .fallback(async || ApiError::NotFound("no such route"))
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
         .layer(layers)
