@@ -1,0 +1,100 @@
+import {AppState} from 'react-native';
+import type {Billing, Ownership, PurchaseOutcome} from '@interfaces/billing';
+import type {Unsubscribe} from '@interfaces/services';
+import type {Spec, StorePurchase} from './specs/NativeStoreBilling';
+
+function getErrorCode(error: unknown): unknown {
+  return (error as {code?: unknown} | null)?.code;
+}
+
+/** Decides what the store's purchases mean for `productId`. The native module only translates. */
+export function createStoreBilling(store: Spec, productId: string): Billing {
+  function processPurchases(allPurchases: StorePurchase[]): Ownership {
+    const purchases = allPurchases.filter(({productIds}) =>
+      productIds.includes(productId),
+    );
+    const paid = purchases.find(({state}) => state === 'purchased');
+    if (paid) {
+      if (!paid.isAcknowledged) {
+        // Play refunds a purchase that is unacknowledged after 3 days. Each later query retries.
+        store.acknowledgePurchase(paid.transactionId).catch(() => {});
+      }
+      return {status: 'owned', transactionId: paid.transactionId};
+    }
+    if (purchases.some(({state}) => state === 'pending')) {
+      return {status: 'pending'};
+    }
+    // A failed signature check neither grants Pro nor proves a refund.
+    if (purchases.some(({state}) => state === 'unverified')) {
+      return {status: 'unreachable'};
+    }
+    return {status: 'notOwned'};
+  }
+
+  async function queryOwnership(): Promise<Ownership> {
+    try {
+      return processPurchases(await store.getPurchases());
+    } catch {
+      return {status: 'unreachable'};
+    }
+  }
+
+  function toPurchaseOutcome(ownership: Ownership): PurchaseOutcome {
+    return ownership.status === 'owned' || ownership.status === 'pending'
+      ? ownership
+      : {status: 'failed'};
+  }
+
+  async function buy(): Promise<PurchaseOutcome> {
+    try {
+      return toPurchaseOutcome(
+        processPurchases(await store.purchaseProduct(productId)),
+      );
+    } catch (error) {
+      switch (getErrorCode(error)) {
+        case 'cancelled':
+          return {status: 'cancelled'};
+        case 'unreachable':
+          return {status: 'unreachable'};
+        case 'alreadyOwned':
+          return toPurchaseOutcome(await queryOwnership());
+        default:
+          return {status: 'failed'};
+      }
+    }
+  }
+
+  async function restore(): Promise<Ownership> {
+    const isSynced = await store.syncPurchases().then(
+      () => true,
+      () => false,
+    );
+    const ownership = await queryOwnership();
+    // Without a sync, an empty local purchase list is not a definite answer.
+    return !isSynced && ownership.status === 'notOwned'
+      ? {status: 'unreachable'}
+      : ownership;
+  }
+
+  function subscribe(listener: () => void): Unsubscribe {
+    const storeSubscription = store.onPurchasesChanged(listener);
+    // Play sends no event for a refund, or for a payment that settles in the background.
+    const appStateSubscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        listener();
+      }
+    });
+    return () => {
+      storeSubscription.remove();
+      appStateSubscription.remove();
+    };
+  }
+
+  return {
+    getPrice: () => store.getPrice(productId),
+    buy,
+    restore,
+    isPro: queryOwnership,
+    subscribe,
+  };
+}
