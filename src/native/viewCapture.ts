@@ -1,0 +1,18 @@
+import {PixelRatio, Platform} from 'react-native';
+import {captureRef} from 'react-native-view-shot';
+import type {ViewCapture} from '@interfaces/services';
+
+export const viewCapture: ViewCapture = {
+  async capturePng(view, size): Promise<string> {
+    // view-shot takes points and returns a path on iOS; it takes pixels and returns a URI on Android.
+    const isIos = Platform.OS === 'ios';
+    const pixelsPerUnit = isIos ? PixelRatio.get() : 1;
+    const location = await captureRef(view, {
+      format: 'png',
+      result: 'tmpfile',
+      width: size.width / pixelsPerUnit,
+      height: size.height / pixelsPerUnit,
+    });
+    return isIos ? `file://${location}` : location;
+  },
+};
