@@ -21,6 +21,14 @@ export function getTicker({symbol, type}: Asset): string {
   return type === 'crypto' ? symbol.replace(/-USD$/, '') : symbol;
 }
 
+/** Tickers, or full symbols when two would be equal, as for Bitcoin and the ETF `BTC`. */
+export function listChartLabels(assets: Asset[]): string[] {
+  const tickers = assets.map(getTicker);
+  return new Set(tickers).size === tickers.length
+    ? tickers
+    : assets.map(asset => asset.symbol);
+}
+
 /** Keeps the first asset of each symbol. */
 export function deduplicateAssets(assets: Asset[]): Asset[] {
   const symbols = assets.map(asset => asset.symbol);

@@ -1,5 +1,6 @@
 import {ticks} from 'd3-array';
 import {downsampleValues} from './downsample';
+import {roundToCents} from './money';
 
 export type ScaleType = 'linear' | 'log';
 
@@ -75,7 +76,7 @@ function listGridValues({type, min, max}: ChartScale): number[] {
           .map(exponent => 10 ** exponent)
       : ticks(min, max, GRID_LINE_COUNT);
   // A label shows whole cents.
-  return values.filter(value => value === Number(value.toFixed(2)));
+  return values.filter(value => value === roundToCents(value));
 }
 
 /** Fits `columns` into `size` on one scale, which is linear unless they span more than tenfold. */

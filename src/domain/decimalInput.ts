@@ -115,10 +115,13 @@ export function removePrefilledGrouping(
   editedText: string,
   decimalMark: DecimalMark,
 ): string {
-  const isEditAtEnd =
-    editedText.slice(0, -1) === prefilledText ||
-    prefilledText.slice(0, -1) === editedText;
-  return isEditAtEnd
-    ? editedText.replaceAll(getGroupSeparator(decimalMark), '')
-    : editedText;
+  const removeGrouping = (text: string): string =>
+    text.replaceAll(getGroupSeparator(decimalMark), '');
+  if (editedText === prefilledText.slice(0, -1)) {
+    return removeGrouping(editedText);
+  }
+  if (editedText.slice(0, -1) === prefilledText) {
+    return removeGrouping(prefilledText) + editedText.slice(-1);
+  }
+  return editedText;
 }

@@ -1,3 +1,5 @@
+import {roundToCents} from './money';
+
 export type WorkTimeUnit = 'hours' | 'days' | 'weeks' | 'years';
 
 /** The size of a gain or a loss as time at work. Never negative. */
@@ -27,7 +29,7 @@ export function calculateWorkTime(
   hoursPerDay: number,
 ): WorkTime {
   // Whole cents, so that floating-point error cannot put an exact week under one week.
-  const hours = Math.round(Math.abs(gainUsd) * 100) / 100 / hourlyRateUsd;
+  const hours = roundToCents(Math.abs(gainUsd)) / hourlyRateUsd;
   const days = hours / hoursPerDay;
   if (days >= DAYS_PER_YEAR) {
     return {days, unit: 'years', unitCount: days / DAYS_PER_YEAR};

@@ -1,0 +1,3 @@
+export function roundToCents(usd: number): number {
+  return Math.round(usd * 100) / 100;
+}

@@ -1,0 +1,51 @@
+import {getTicker} from '@domain/asset';
+import type {ScenarioInput} from '@domain/scenarioInput';
+import type {Holding} from '@domain/scenarioResult';
+import type {Localizer} from './localizer';
+import {getInputPhrases} from './scenarioMessages';
+
+export interface ShareSubject {
+  input: ScenarioInput;
+  /** The only holding, or the best of a comparison. */
+  leader: Holding;
+  isAmountHidden: boolean;
+}
+
+/** What follows "What if I had invested": "$1,000 in Apple (AAPL) on Jan 2, 2015?". */
+export function buildShareQuestion(
+  {input, leader: {asset}, isAmountHidden}: ShareSubject,
+  localizer: Localizer,
+): string {
+  const {variant, values} = getInputPhrases(input, localizer);
+  const ticker = getTicker(asset);
+  const assetName =
+    asset.shortName === ticker ? ticker : `${asset.shortName} (${ticker})`;
+  return localizer.t(
+    `share.question.${isAmountHidden ? 'hidden' : 'shown'}.${variant}`,
+    {...values, asset: assetName},
+  );
+}
+
+/** The message that goes before the link. */
+export function buildShareText(
+  subject: ShareSubject,
+  localizer: Localizer,
+): string {
+  const {t, formatMoney, formatPercentChange, formatDate} = localizer;
+  const {input, leader, isAmountHidden} = subject;
+  const percent = formatPercentChange(leader.simulation.gainPct);
+  return t(
+    input.kind === 'compare' ? 'share.message.compare' : 'share.message.single',
+    {
+      question: `${t('share.overline')} ${buildShareQuestion(subject, localizer)}`,
+      assets: input.assets
+        .map(asset => asset.shortName)
+        .join(t('saved.titleSeparator')),
+      leader: leader.asset.shortName,
+      result: isAmountHidden
+        ? percent
+        : `${formatMoney(leader.simulation.currentValue)} (${percent})`,
+      date: formatDate(leader.simulation.valuationDate),
+    },
+  );
+}

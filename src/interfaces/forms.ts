@@ -1,0 +1,43 @@
+import type {Currency} from '@domain/currency';
+import type {LinkNotice} from './routes';
+
+/** What a text input needs from its form. */
+export interface TextFieldState {
+  text: string;
+  errorMessage: string | null;
+  onChangeText: (text: string) => void;
+}
+
+export interface HourlyRateFormState {
+  rateField: TextFieldState;
+  /** The rate as understood, or `null` while the text is empty or invalid. */
+  rate: number | null;
+  currency: Currency;
+  setCurrency: (currency: Currency) => void;
+}
+
+/** A sheet that edits one setting. */
+export interface SheetEditor {
+  isOpen: boolean;
+  open: () => void;
+  close: () => void;
+  save: () => void;
+}
+
+export interface TextEditor extends SheetEditor {
+  field: TextFieldState;
+}
+
+export interface HourlyRateEditor extends SheetEditor {
+  form: HourlyRateFormState;
+  /** `null` when no rate is set. */
+  clear: (() => void) | null;
+}
+
+/** The notice above a form that a share link filled. */
+export interface LinkNoticeState {
+  notice: LinkNotice;
+  dismiss: () => void;
+  retry: () => void;
+  unlockPro: () => void;
+}
