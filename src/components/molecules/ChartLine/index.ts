@@ -1,0 +1,2 @@
+export * from './ChartLine';
+export * from './lineStyles';
