@@ -1,0 +1,70 @@
+import {useRef} from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import {useLocalizer} from '@context/LocalizerContext';
+import {
+  formatDecimalInput,
+  parseDecimalInput,
+  removePrefilledGrouping,
+  type DecimalFieldName,
+} from '@domain/decimalInput';
+import {describeDecimalError} from '@i18n/errorMessages';
+import type {TextFieldState} from '@interfaces/forms';
+
+interface DecimalFieldOptions<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPath<Values> & DecimalFieldName;
+  isOptional?: boolean;
+}
+
+export interface DecimalField extends TextFieldState {
+  /** `null` while the text is empty or invalid. */
+  value: number | null;
+  setValue: (value: number) => void;
+}
+
+/** A form field that keeps the text as typed and reads a number from it. */
+export function useDecimalField<Values extends FieldValues>({
+  control,
+  name,
+  isOptional,
+}: DecimalFieldOptions<Values>): DecimalField {
+  const localizer = useLocalizer();
+  const {decimalMark} = localizer;
+  const typedTextRef = useRef<string | null>(null);
+
+  function validateText(text: string): string | true {
+    const {error} = parseDecimalInput(text, name, decimalMark);
+    return error === null || (error === 'empty' && isOptional)
+      ? true
+      : describeDecimalError(error, name, localizer);
+  }
+
+  const {field, fieldState} = useController({
+    control,
+    name,
+    rules: {validate: validateText},
+  });
+  const text: string = field.value;
+
+  return {
+    text,
+    value: parseDecimalInput(text, name, decimalMark).value,
+    errorMessage: fieldState.error?.message ?? null,
+    onChangeText: editedText => {
+      const isPrefilled = text !== typedTextRef.current;
+      typedTextRef.current = isPrefilled
+        ? removePrefilledGrouping(text, editedText, decimalMark)
+        : editedText;
+      field.onChange(typedTextRef.current);
+    },
+    setValue: value => {
+      typedTextRef.current = null;
+      field.onChange(formatDecimalInput(value, decimalMark));
+    },
+  };
+}

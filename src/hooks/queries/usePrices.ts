@@ -1,0 +1,41 @@
+import {useQueries, type UseQueryResult} from '@tanstack/react-query';
+import {min} from 'd3-array';
+import {getErrorKind, type ApiErrorKind} from '@api/apiError';
+import {useRuntime} from '@context/RuntimeContext';
+import type {Asset} from '@domain/asset';
+import type {PriceHistory} from '@domain/priceHistory';
+import {getPriceQuery, type LoadedPrices} from './priceQuery';
+
+/** Arrays are in the order of the assets, and keep their identity while their content is the same. */
+export interface PricesState {
+  histories: (PriceHistory | null)[];
+  errorKinds: (ApiErrorKind | null)[];
+  isFresh: boolean;
+  isFetching: boolean;
+  oldestFetchedAt: string | undefined;
+}
+
+function combineResults(results: UseQueryResult<LoadedPrices>[]): PricesState {
+  return {
+    histories: results.map(({data}) => data?.history ?? null),
+    errorKinds: results.map(({data, error}) =>
+      error ? getErrorKind(error) : (data?.errorKind ?? null),
+    ),
+    isFresh: results.every(({data, error}) => data?.isFresh && !error),
+    isFetching: results.some(result => result.isFetching),
+    oldestFetchedAt: min(results, ({data}) => data?.fetchedAt),
+  };
+}
+
+export function usePrices(assets: Asset[]): PricesState & {retry: () => void} {
+  const runtime = useRuntime();
+  const queries = assets.map(asset => getPriceQuery(runtime, asset));
+  const state = useQueries({queries, combine: combineResults});
+  return {
+    ...state,
+    retry: () =>
+      queries.forEach(({queryKey}) =>
+        runtime.queryClient.refetchQueries({queryKey}, {cancelRefetch: false}),
+      ),
+  };
+}

@@ -1,0 +1,60 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {AppState} from 'react-native';
+import {useIsOffline, useRuntime} from '@context/RuntimeContext';
+import {isScenarioStale} from '@domain/scenario';
+import {refreshScenarios} from './refreshScenarios';
+
+export interface ScenarioRefresh {
+  /** The scenarios for which the last refresh got no fresh prices. */
+  failedIds: string[];
+  isRefreshing: boolean;
+  isRefreshingAll: boolean;
+  refreshAll: () => void;
+}
+
+/** While the tab is open, refreshes stale scenarios on focus, on foreground and on reconnection. */
+export function useScenarioRefresh(): ScenarioRefresh {
+  const runtime = useRuntime();
+  const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  const {
+    mutate: refresh,
+    data: failedIds = [],
+    isPending,
+    variables: scope,
+  } = useMutation({
+    mutationFn: (requestedScope: 'stale' | 'all') => {
+      const now = runtime.services.clock.getNow();
+      const {scenarios} = runtime.scenarioStore.getState();
+      return refreshScenarios(
+        runtime,
+        scenarios.filter(
+          scenario =>
+            requestedScope === 'all' || isScenarioStale(scenario, now),
+        ),
+      );
+    },
+  });
+
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    refresh('stale');
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        refresh('stale');
+      }
+    });
+    return () => subscription.remove();
+  }, [isFocused, isOffline, refresh]);
+
+  return {
+    failedIds,
+    isRefreshing: isPending,
+    isRefreshingAll: isPending && scope === 'all',
+    refreshAll: () => refresh('all'),
+  };
+}

@@ -1,0 +1,18 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTheme} from '@context/ThemeContext';
+import {RootStack} from './RootStack';
+
+export function RootNavigator(): ReactElement {
+  const {isDark, colors} = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {...DefaultTheme.colors, background: colors.background},
+  };
+  return (
+    <NavigationContainer theme={theme}>
+      <RootStack />
+    </NavigationContainer>
+  );
+}

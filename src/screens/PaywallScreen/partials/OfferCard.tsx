@@ -1,0 +1,60 @@
+import {range} from 'd3-array';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {BrandSurface} from '@components/atoms/BrandSurface';
+import {Typography} from '@components/atoms/Typography';
+import type {LineStyle} from '@components/molecules/ChartLine';
+import {Sparkline} from '@components/molecules/Sparkline';
+import {spacing} from '@constants/layout';
+import {brandTheme} from '@constants/theme';
+import {maxFontScales} from '@constants/typography';
+import {useLocalizer} from '@context/LocalizerContext';
+import {useMeasuredWidth} from '@utils/useMeasuredWidth';
+
+// An illustration of DCA, not market data: a rising curve with ripples, over a straight invested line.
+const INVESTED_LINE = range(0, 1, 1 / 120);
+const VALUE_LINE = INVESTED_LINE.map(
+  x =>
+    x *
+    (1 +
+      1.1 * x ** 2 +
+      0.13 * Math.sin(15 * x) +
+      0.05 * Math.sin(67 * x) +
+      0.035 * Math.sin(211 * x)),
+);
+const COLUMNS = [VALUE_LINE, INVESTED_LINE];
+const LINE_STYLES: LineStyle[] = [
+  {variant: 'area', color: brandTheme.colors.gain},
+  {variant: 'dashed', color: brandTheme.colors.textMuted},
+];
+
+export function OfferCard(): ReactElement {
+  const {t} = useLocalizer();
+  const [width, handleLayout] = useMeasuredWidth();
+  return (
+    <BrandSurface style={styles.card}>
+      <Typography variant="overline" color="textMuted">
+        {t('paywall.productName')}
+      </Typography>
+      <Typography
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={maxFontScales.constrained}>
+        {t('paywall.title')}
+      </Typography>
+      <View onLayout={handleLayout} style={styles.chart}>
+        <Sparkline
+          columns={COLUMNS}
+          lineStyles={LINE_STYLES}
+          width={width}
+          height={108}
+        />
+      </View>
+    </BrandSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.sm, paddingBottom: spacing.md},
+  chart: {marginTop: -spacing.sm},
+});

@@ -1,0 +1,114 @@
+import type {ScenarioInput} from '@domain/scenarioInput';
+import type {Holding} from '@domain/scenarioResult';
+import type {Simulation} from '@domain/simulation';
+import {getTrend, type Trend} from '@domain/trend';
+import {getWorkTimeBucket, type WorkTime} from '@domain/workTime';
+import type {Localizer} from '@i18n/localizer';
+import {describeGain, describeWorkDuration} from '@i18n/scenarioMessages';
+import {buildShareQuestion} from '@i18n/shareMessages';
+
+interface CardSource {
+  input: ScenarioInput;
+  holdings: Holding[];
+  /** Of the first holding. */
+  workTime: WorkTime | null;
+  isAmountHidden: boolean;
+  isWorkTimeExact: boolean;
+}
+
+export interface CardHolding {
+  name: string;
+  figure: string;
+  /** Empty when `figure` says it all. */
+  detail: string;
+  trend: Trend;
+}
+
+/** All the variable text on the card. */
+export interface CardText {
+  question: string;
+  holdings: CardHolding[];
+  isFigureColored: boolean;
+  workTime: string | null;
+  asOf: string;
+}
+
+/** From this multiple up, one decimal is enough. */
+const MIN_COARSE_MULTIPLE = 2;
+
+function describeMultiple(
+  {currentValue, invested}: Simulation,
+  {t, formatNumber, formatOneDecimal}: Localizer,
+): string {
+  const multiple = currentValue / invested;
+  if (multiple < 0.01) {
+    return t('share.nearTotalLoss');
+  }
+  return t('share.multiple', {
+    multiple:
+      multiple < MIN_COARSE_MULTIPLE
+        ? formatNumber(multiple)
+        : formatOneDecimal(multiple),
+  });
+}
+
+function describeHolding(
+  {asset, simulation}: Holding,
+  {input, isAmountHidden}: CardSource,
+  localizer: Localizer,
+): CardHolding {
+  const percent = localizer.formatPercentChange(simulation.gainPct);
+  const isComparison = input.kind === 'compare';
+  const figures = isAmountHidden
+    ? {
+        figure: percent,
+        detail: isComparison ? '' : describeMultiple(simulation, localizer),
+      }
+    : {
+        figure: localizer.formatMoney(simulation.currentValue),
+        detail: isComparison ? percent : describeGain(simulation, localizer),
+      };
+  return {...figures, name: asset.shortName, trend: getTrend(simulation.gain)};
+}
+
+function describeWorkTime(
+  {input, holdings, workTime, isWorkTimeExact}: CardSource,
+  localizer: Localizer,
+): string | null {
+  const [{asset, simulation}] = holdings;
+  const trend = getTrend(simulation.gain);
+  if (!workTime || trend === 'flat') {
+    return null;
+  }
+  const duration = isWorkTimeExact
+    ? describeWorkDuration(workTime, localizer)
+    : localizer.t(`workTime.bucket.${getWorkTimeBucket(workTime)}`);
+  const subject = input.kind === 'compare' ? 'compare' : 'single';
+  return localizer.t(`share.workTime.${subject}.${trend}`, {
+    duration,
+    asset: asset.shortName,
+  });
+}
+
+export function buildCardText(
+  source: CardSource,
+  localizer: Localizer,
+): CardText {
+  const {input, holdings, isAmountHidden} = source;
+  const [latestDate] = holdings
+    .map(({simulation}) => simulation.valuationDate)
+    .sort()
+    .reverse();
+  return {
+    question: buildShareQuestion(
+      {input, leader: holdings[0], isAmountHidden},
+      localizer,
+    ),
+    holdings: holdings.map(holding =>
+      describeHolding(holding, source, localizer),
+    ),
+    isFigureColored: isAmountHidden,
+    workTime: describeWorkTime(source, localizer),
+    asOf: localizer.t('share.asOf', {date: localizer.formatDate(latestDate)}),
+  };
+}
