@@ -53,13 +53,21 @@ export function describeInput(
   return localizer.t(`inputSummary.${variant}`, values);
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** The form's values as a question, which also echoes the amount as it was understood. */
 export function buildQuestion(
   input: ScenarioInput,
   localizer: Localizer,
 ): string {
   const {variant, values} = getInputPhrases(input, localizer);
-  return localizer.t(`question.${variant}`, values);
+  return localizer.t(`question.${variant}`, {
+    ...values,
+    startDate: preventLineBreaks(values.startDate),
+    endDate: preventLineBreaks(values.endDate),
+  });
 }
 
 export function buildDefaultTitle(

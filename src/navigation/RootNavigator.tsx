@@ -1,9 +1,11 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {useRuntime} from '@context/RuntimeContext';
 import {useTheme} from '@context/ThemeContext';
 import {RootStack} from './RootStack';
 
 export function RootNavigator(): ReactElement {
+  const {dismissMessage} = useRuntime().snackbarStore.getState();
   const {isDark, colors} = useTheme();
   const theme = {
     ...DefaultTheme,
@@ -11,7 +13,7 @@ export function RootNavigator(): ReactElement {
     colors: {...DefaultTheme.colors, background: colors.background},
   };
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer theme={theme} onStateChange={dismissMessage}>
       <RootStack />
     </NavigationContainer>
   );

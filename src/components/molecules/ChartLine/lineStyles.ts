@@ -8,6 +8,10 @@ export function getGainLineStyle(gain: number, {colors}: Theme): LineStyle {
   return {variant: 'area', color: colors[getTrendColor(getTrend(gain))]};
 }
 
+export function getInvestedLineStyle({colors}: Theme): LineStyle {
+  return {variant: 'dashed', color: colors.textMuted};
+}
+
 /** One holding is coloured by its gain or loss, and several by rank. */
 export function getHoldingLineStyles(
   holdings: Holding[],

@@ -23,7 +23,7 @@ export function ValueRow({
       <View style={styles.line}>
         <Typography style={styles.title}>{title}</Typography>
         <Typography
-          isNumeric
+          isNumeric={!value.includes(' ')}
           weight="semibold"
           color={valueColor}
           style={styles.value}>
@@ -41,7 +41,7 @@ export function ValueRow({
 
 const styles = StyleSheet.create({
   row: {minHeight: 52, justifyContent: 'center', paddingVertical: spacing.md},
-  line: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
+  line: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
   title: {flexGrow: 1, flexShrink: 1},
   value: {flexShrink: 1},
 });

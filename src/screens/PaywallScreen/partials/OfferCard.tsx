@@ -3,7 +3,10 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BrandSurface} from '@components/atoms/BrandSurface';
 import {Typography} from '@components/atoms/Typography';
-import type {LineStyle} from '@components/molecules/ChartLine';
+import {
+  getInvestedLineStyle,
+  type LineStyle,
+} from '@components/molecules/ChartLine';
 import {Sparkline} from '@components/molecules/Sparkline';
 import {spacing} from '@constants/layout';
 import {brandTheme} from '@constants/theme';
@@ -25,7 +28,7 @@ const VALUE_LINE = INVESTED_LINE.map(
 const COLUMNS = [VALUE_LINE, INVESTED_LINE];
 const LINE_STYLES: LineStyle[] = [
   {variant: 'area', color: brandTheme.colors.gain},
-  {variant: 'dashed', color: brandTheme.colors.textMuted},
+  getInvestedLineStyle(brandTheme),
 ];
 
 export function OfferCard(): ReactElement {

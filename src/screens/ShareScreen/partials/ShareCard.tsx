@@ -2,7 +2,10 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppMark} from '@components/atoms/AppMark';
 import {FigureText} from '@components/atoms/FigureText';
-import {getHoldingLineStyles} from '@components/molecules/ChartLine';
+import {
+  getHoldingLineStyles,
+  getInvestedLineStyle,
+} from '@components/molecules/ChartLine';
 import {Sparkline} from '@components/molecules/Sparkline';
 import {spacing} from '@constants/layout';
 import {useLocalizer} from '@context/LocalizerContext';
@@ -28,10 +31,10 @@ export function ShareCard({holdings, text}: ShareCardProps): ReactElement {
   const {t} = useLocalizer();
   const theme = useTheme();
   const [chartHeight, setChartHeight] = useState(0);
-  const {valueColumns} = useMemo(
-    () => buildChartSeries(holdings.map(holding => holding.simulation)),
-    [holdings],
-  );
+  const columns = useMemo(() => {
+    const series = buildChartSeries(holdings.map(({simulation}) => simulation));
+    return [...series.valueColumns, series.invested];
+  }, [holdings]);
   const [{figure, detail, trend}] = text.holdings;
 
   return (
@@ -75,8 +78,11 @@ export function ShareCard({holdings, text}: ShareCardProps): ReactElement {
         onLayout={({nativeEvent}) => setChartHeight(nativeEvent.layout.height)}
         style={styles.chart}>
         <Sparkline
-          columns={valueColumns}
-          lineStyles={getHoldingLineStyles(holdings, theme)}
+          columns={columns}
+          lineStyles={[
+            ...getHoldingLineStyles(holdings, theme),
+            getInvestedLineStyle(theme),
+          ]}
           width={CARD_SIZE.width - 2 * PADDING}
           height={chartHeight}
         />

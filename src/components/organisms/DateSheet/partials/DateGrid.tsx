@@ -1,8 +1,8 @@
 import {useRef, type ComponentRef, type ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Touchable} from '@components/atoms/Touchable';
 import {Typography} from '@components/atoms/Typography';
-import {MIN_TOUCH_SIZE, radius} from '@constants/layout';
+import {MIN_TOUCH_SIZE, radius, SCREEN_MARGIN} from '@constants/layout';
 import type {ColorName} from '@constants/theme';
 import {useLocalizer} from '@context/LocalizerContext';
 import {useTheme} from '@context/ThemeContext';
@@ -15,14 +15,14 @@ import {
   type DatePartName,
 } from '../mappers';
 
+const CELL_PADDING = 3;
 const WEEKDAY_ROW_HEIGHT = 20;
 const GRID_HEIGHT = WEEKDAY_ROW_HEIGHT + 6 * MIN_TOUCH_SIZE;
 
-/** The day grid's `outset` keeps seven columns at the minimum touch size on a 320-point screen. */
 const LAYOUTS = {
-  year: {columnCount: 4, rowHeight: 52, outset: 3},
-  month: {columnCount: 3, rowHeight: GRID_HEIGHT / 4, outset: 3},
-  day: {columnCount: 7, rowHeight: MIN_TOUCH_SIZE, outset: 10},
+  year: {columnCount: 4, rowHeight: 52},
+  month: {columnCount: 3, rowHeight: GRID_HEIGHT / 4},
+  day: {columnCount: 7, rowHeight: MIN_TOUCH_SIZE},
 };
 
 interface DateGridProps {
@@ -53,7 +53,13 @@ export function DateGrid({
   const localizer = useLocalizer();
   const {colors} = useTheme();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const {columnCount, rowHeight, outset} = LAYOUTS[partName];
+  const {columnCount, rowHeight} = LAYOUTS[partName];
+  // On a narrow screen, the grid extends into the margins to keep the minimum touch size.
+  const contentWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const outset = Math.max(
+    CELL_PADDING,
+    (columnCount * (MIN_TOUCH_SIZE + 0.5) - contentWidth) / 2,
+  );
   const cells = buildDateCells(date, partName, bounds, localizer);
   const monthLayout =
     partName === 'day' ? buildMonthLayout(date, localizer) : null;
@@ -128,7 +134,7 @@ const styles = StyleSheet.create({
   scroll: {height: GRID_HEIGHT},
   grid: {flexDirection: 'row', flexWrap: 'wrap'},
   weekday: {height: WEEKDAY_ROW_HEIGHT},
-  cell: {minWidth: 0, padding: 3},
+  cell: {minWidth: 0, padding: CELL_PADDING},
   cellFill: {
     flex: 1,
     alignItems: 'center',

@@ -11,7 +11,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, {Line} from 'react-native-svg';
 import {Typography} from '@components/atoms/Typography';
-import {ChartLine, type LineStyle} from '@components/molecules/ChartLine';
+import {
+  ChartLine,
+  getInvestedLineStyle,
+  type LineStyle,
+} from '@components/molecules/ChartLine';
 import {durationsMs} from '@constants/layout';
 import {textVariants} from '@constants/typography';
 import {useLocalizer} from '@context/LocalizerContext';
@@ -34,12 +38,10 @@ export function ChartPlot({
   transitionKey,
 }: ChartPlotProps): ReactElement {
   const {formatCompactMoney} = useLocalizer();
-  const {colors} = useTheme();
+  const theme = useTheme();
+  const {colors} = theme;
   const {width, height} = scale;
-  const allLineStyles: LineStyle[] = [
-    ...lineStyles,
-    {color: colors.textMuted, variant: 'dashed'},
-  ];
+  const allLineStyles = [...lineStyles, getInvestedLineStyle(theme)];
   const gridLines = gridValues.map(value => ({value, y: getY(scale, value)}));
 
   const revealProgress = useSharedValue(0);
