@@ -86,6 +86,15 @@ describe('acknowledgement', () => {
     expect(store.acknowledgePurchase).toHaveBeenCalledWith('token-1');
   });
 
+  test('a refunded transaction is acknowledged without granting Pro', async () => {
+    const {store, billing} = setUpBilling([
+      createPurchase({state: 'revoked', isAcknowledged: false}),
+    ]);
+
+    expect(await billing.isPro()).toEqual({status: 'notOwned'});
+    expect(store.acknowledgePurchase).toHaveBeenCalledWith('token-1');
+  });
+
   test('a failed acknowledgement keeps Pro and is retried by the next query', async () => {
     const {store, billing} = setUpBilling([
       createPurchase({isAcknowledged: false}),

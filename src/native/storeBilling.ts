@@ -7,18 +7,23 @@ function getErrorCode(error: unknown): unknown {
   return (error as {code?: unknown} | null)?.code;
 }
 
+/** StoreKit redelivers a revoked transaction until it is acknowledged. */
+function needsAcknowledgement({state, isAcknowledged}: StorePurchase): boolean {
+  return !isAcknowledged && (state === 'purchased' || state === 'revoked');
+}
+
 /** Decides what the store's purchases mean for `productId`. The native module only translates. */
 export function createStoreBilling(store: Spec, productId: string): Billing {
   function processPurchases(allPurchases: StorePurchase[]): Ownership {
     const purchases = allPurchases.filter(({productIds}) =>
       productIds.includes(productId),
     );
+    // Play refunds a purchase that is unacknowledged after 3 days. Each later query retries.
+    for (const {transactionId} of purchases.filter(needsAcknowledgement)) {
+      store.acknowledgePurchase(transactionId).catch(() => {});
+    }
     const paid = purchases.find(({state}) => state === 'purchased');
     if (paid) {
-      if (!paid.isAcknowledged) {
-        // Play refunds a purchase that is unacknowledged after 3 days. Each later query retries.
-        store.acknowledgePurchase(paid.transactionId).catch(() => {});
-      }
       return {status: 'owned', transactionId: paid.transactionId};
     }
     if (purchases.some(({state}) => state === 'pending')) {
