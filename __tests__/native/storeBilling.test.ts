@@ -1,4 +1,3 @@
-import {AppState} from 'react-native';
 import {createStoreBilling} from '@native/storeBilling';
 
 const PRODUCT_ID = 'app.hindworth.pro';
@@ -28,10 +27,6 @@ function setUpBilling(purchases = []) {
     onPurchasesChanged: jest.fn(() => ({remove: jest.fn()})),
   };
   return {store, billing: createStoreBilling(store, PRODUCT_ID)};
-}
-
-function changeAppState(state) {
-  AppState.addEventListener.mock.lastCall[1](state);
 }
 
 test("getPrice returns the store's localised price of the product", async () => {
@@ -162,22 +157,17 @@ describe('buy', () => {
     expect(await billing.buy()).toEqual(OWNED);
   });
 
-  test('a pending payment that settles in the background is Pro at the next foreground', async () => {
+  test('a pending payment that settles is Pro at the next query', async () => {
     const {store, billing} = setUpBilling();
-    const listener = jest.fn();
-    billing.subscribe(listener);
     store.purchaseProduct.mockResolvedValue([
       createPurchase({state: 'pending'}),
     ]);
     expect(await billing.buy()).toEqual({status: 'pending'});
 
-    changeAppState('background');
     store.getPurchases.mockResolvedValue([
       createPurchase({isAcknowledged: false}),
     ]);
-    changeAppState('active');
 
-    expect(listener).toHaveBeenCalledTimes(1);
     expect(await billing.isPro()).toEqual(OWNED);
   });
 });
@@ -224,14 +214,13 @@ describe('subscribe', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
-  test('returns a function that removes both subscriptions', () => {
+  test('returns a function that removes the subscription', () => {
     const {store, billing} = setUpBilling();
     const remove = jest.fn();
     store.onPurchasesChanged.mockReturnValueOnce({remove});
-    AppState.addEventListener.mockReturnValueOnce({remove});
 
     billing.subscribe(jest.fn())();
 
-    expect(remove).toHaveBeenCalledTimes(2);
+    expect(remove).toHaveBeenCalledTimes(1);
   });
 });

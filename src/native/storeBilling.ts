@@ -1,4 +1,3 @@
-import {AppState} from 'react-native';
 import type {Billing, Ownership, PurchaseOutcome} from '@interfaces/billing';
 import type {Unsubscribe} from '@interfaces/services';
 import type {Spec, StorePurchase} from './specs/NativeStoreBilling';
@@ -82,17 +81,8 @@ export function createStoreBilling(store: Spec, productId: string): Billing {
   }
 
   function subscribe(listener: () => void): Unsubscribe {
-    const storeSubscription = store.onPurchasesChanged(listener);
-    // Play sends no event for a refund, or for a payment that settles in the background.
-    const appStateSubscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        listener();
-      }
-    });
-    return () => {
-      storeSubscription.remove();
-      appStateSubscription.remove();
-    };
+    const subscription = store.onPurchasesChanged(listener);
+    return () => subscription.remove();
   }
 
   return {
