@@ -157,6 +157,16 @@ describe('buy', () => {
     expect(await billing.buy()).toEqual(OWNED);
   });
 
+  test('a pending payment that Play cancels is no longer pending', async () => {
+    const {store, billing} = setUpBilling();
+    store.purchaseProduct.mockResolvedValue([
+      createPurchase({state: 'pending'}),
+    ]);
+    await billing.buy();
+
+    expect(await billing.isPro()).toEqual({status: 'notOwned'});
+  });
+
   test('a pending payment that settles is Pro at the next query', async () => {
     const {store, billing} = setUpBilling();
     store.purchaseProduct.mockResolvedValue([
@@ -169,6 +179,37 @@ describe('buy', () => {
     ]);
 
     expect(await billing.isPro()).toEqual(OWNED);
+  });
+});
+
+describe('Ask to Buy', () => {
+  async function requestApproval() {
+    const {store, billing} = setUpBilling();
+    store.purchaseProduct.mockResolvedValue([
+      createPurchase({state: 'pending', transactionId: ''}),
+    ]);
+    await billing.buy();
+    return {store, billing};
+  }
+
+  test('stays pending although the store lists no purchase', async () => {
+    const {billing} = await requestApproval();
+
+    expect(await billing.isPro()).toEqual({status: 'pending'});
+  });
+
+  test('is not pending again after an approval and a refund', async () => {
+    const {store, billing} = await requestApproval();
+    store.getPurchases.mockResolvedValueOnce([createPurchase()]);
+
+    expect(await billing.isPro()).toEqual(OWNED);
+    expect(await billing.isPro()).toEqual({status: 'notOwned'});
+  });
+
+  test('is cleared by restore', async () => {
+    const {billing} = await requestApproval();
+
+    expect(await billing.restore()).toEqual({status: 'notOwned'});
   });
 });
 

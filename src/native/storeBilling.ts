@@ -13,6 +13,9 @@ function needsAcknowledgement({state, isAcknowledged}: StorePurchase): boolean {
 
 /** Decides what the store's purchases mean for `productId`. The native module only translates. */
 export function createStoreBilling(store: Spec, productId: string): Billing {
+  // StoreKit reports an Ask to Buy request once, without a `transactionId`, and no query lists it.
+  let deferredPurchases: StorePurchase[] = [];
+
   function processPurchases(allPurchases: StorePurchase[]): Ownership {
     const purchases = allPurchases.filter(({productIds}) =>
       productIds.includes(productId),
@@ -23,6 +26,7 @@ export function createStoreBilling(store: Spec, productId: string): Billing {
     }
     const paid = purchases.find(({state}) => state === 'purchased');
     if (paid) {
+      deferredPurchases = [];
       return {status: 'owned', transactionId: paid.transactionId};
     }
     if (purchases.some(({state}) => state === 'pending')) {
@@ -37,7 +41,8 @@ export function createStoreBilling(store: Spec, productId: string): Billing {
 
   async function queryOwnership(): Promise<Ownership> {
     try {
-      return processPurchases(await store.getPurchases());
+      const purchases = await store.getPurchases();
+      return processPurchases([...purchases, ...deferredPurchases]);
     } catch {
       return {status: 'unreachable'};
     }
@@ -51,9 +56,9 @@ export function createStoreBilling(store: Spec, productId: string): Billing {
 
   async function buy(): Promise<PurchaseOutcome> {
     try {
-      return toPurchaseOutcome(
-        processPurchases(await store.purchaseProduct(productId)),
-      );
+      const purchases = await store.purchaseProduct(productId);
+      deferredPurchases = purchases.filter(({transactionId}) => !transactionId);
+      return toPurchaseOutcome(processPurchases(purchases));
     } catch (error) {
       switch (getErrorCode(error)) {
         case 'cancelled':
@@ -69,6 +74,8 @@ export function createStoreBilling(store: Spec, productId: string): Billing {
   }
 
   async function restore(): Promise<Ownership> {
+    // StoreKit sends no event for a declined request, so Restore clears it.
+    deferredPurchases = [];
     const isSynced = await store.syncPurchases().then(
       () => true,
       () => false,
