@@ -1,8 +1,9 @@
 import {createNativeServices} from '@native/createNativeServices';
+import {readDeviceLocale} from '@native/deviceLocale';
 import NativeStoreBilling from '@native/specs/NativeStoreBilling';
 
 jest.mock('@native/specs/NativeStoreBilling', () => ({getPrice: jest.fn()}));
-jest.mock('@native/deviceLocale', () => ({readDeviceLocale: () => 'es-MX'}));
+jest.mock('@native/deviceLocale', () => ({readDeviceLocale: jest.fn()}));
 jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: databaseName => ({databaseName}),
 }));
@@ -43,11 +44,19 @@ test('billing asks the native module for the configured product', async () => {
 });
 
 test('appInfo describes the installed build and the device locale', () => {
+  readDeviceLocale.mockReturnValue('es-MX');
+
   expect(services.appInfo).toEqual({
     version: '1.2.0',
     buildNumber: '34',
     locale: 'es-MX',
   });
+});
+
+test('appInfo follows a change of the device locale', () => {
+  readDeviceLocale.mockReturnValue('en-DE');
+
+  expect(services.appInfo.locale).toBe('en-DE');
 });
 
 test('idGenerator creates version 4 UUIDs', () => {

@@ -6,6 +6,9 @@ export function readAppInfo(): AppInfo {
   return {
     version: getVersion(),
     buildNumber: getBuildNumber(),
-    locale: readDeviceLocale(),
+    // After a locale change, Android mounts the app again in the same JavaScript runtime.
+    get locale(): string {
+      return readDeviceLocale();
+    },
   };
 }
