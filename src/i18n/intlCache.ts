@@ -26,11 +26,13 @@ export function formatIntlNumber(
   options: Intl.NumberFormatOptions,
 ): string {
   'worklet';
+  // iOS rounds a tie to even and Android away from zero, so no value is left exactly on a tie.
+  const untiedValue = value * (1 + Number.EPSILON);
   const key = `number:${locale}:${JSON.stringify(options)}`;
   return getCachedFormat(
     key,
     () => new Intl.NumberFormat(locale, options),
-  ).format(value);
+  ).format(untiedValue);
 }
 
 /** Formats a `YYYY-MM-DD` date as that same day in every time zone. */

@@ -14,9 +14,18 @@ export interface InputPhrases {
   >;
 }
 
+const MAX_SENTENCE_NAME_LENGTH = 26;
+
+/** The asset's everyday name, or its ticker when that name would crowd a sentence or a title. */
+export function getSentenceName(asset: Asset): string {
+  return asset.shortName.length > MAX_SENTENCE_NAME_LENGTH
+    ? getTicker(asset)
+    : asset.shortName;
+}
+
 /** "Apple", "Apple or Bitcoin", "Apple, NVIDIA or Bitcoin". */
 function joinAssetNames(assets: Asset[], {t}: Localizer): string {
-  const names = assets.map(asset => asset.shortName);
+  const names = assets.map(getSentenceName);
   return names.length === 1
     ? names[0]
     : t('common.alternatives', {
@@ -53,8 +62,12 @@ export function describeInput(
   return localizer.t(`inputSummary.${variant}`, values);
 }
 
-function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00a0');
+/** For large text, in which a date should not break across lines. */
+export function preventDateWrapping(localizer: Localizer): Localizer {
+  return {
+    ...localizer,
+    formatDate: date => localizer.formatDate(date).replaceAll(' ', '\u00a0'),
+  };
 }
 
 /** The form's values as a question, which also echoes the amount as it was understood. */
@@ -62,12 +75,11 @@ export function buildQuestion(
   input: ScenarioInput,
   localizer: Localizer,
 ): string {
-  const {variant, values} = getInputPhrases(input, localizer);
-  return localizer.t(`question.${variant}`, {
-    ...values,
-    startDate: preventLineBreaks(values.startDate),
-    endDate: preventLineBreaks(values.endDate),
-  });
+  const {variant, values} = getInputPhrases(
+    input,
+    preventDateWrapping(localizer),
+  );
+  return localizer.t(`question.${variant}`, values);
 }
 
 export function buildDefaultTitle(
@@ -76,12 +88,12 @@ export function buildDefaultTitle(
 ): string {
   if (kind === 'compare') {
     const names = assets.map(asset =>
-      assets.length > 2 ? getTicker(asset) : asset.shortName,
+      assets.length > 2 ? getTicker(asset) : getSentenceName(asset),
     );
     return names.join(t('saved.titleSeparator'));
   }
   return t('saved.defaultTitle', {
-    asset: assets[0].shortName,
+    asset: getSentenceName(assets[0]),
     year: splitDate(startDate).year,
   });
 }

@@ -17,7 +17,7 @@ import type {Holding} from '@domain/scenarioResult';
 import type {Simulation} from '@domain/simulation';
 import {getTrend} from '@domain/trend';
 import type {Localizer} from '@i18n/localizer';
-import {buildDefaultTitle} from '@i18n/scenarioMessages';
+import {getSentenceName} from '@i18n/scenarioMessages';
 
 /** From this value up, a range is shown in whole dollars. */
 const MIN_WHOLE_DOLLAR_VALUE = 100;
@@ -31,7 +31,7 @@ export function buildHeadline(
     return input.assets[0].name;
   }
   if (!holdings) {
-    return buildDefaultTitle(input, localizer);
+    return localizer.t('comparison.pending', {count: input.assets.length});
   }
   const [first, second] = holdings;
   if (
@@ -43,7 +43,7 @@ export function buildHeadline(
   const isLoss = getTrend(first.simulation.gain) === 'loss';
   return localizer.t(
     isLoss ? 'comparison.smallestLoss' : 'comparison.largestGain',
-    {asset: first.asset.shortName},
+    {asset: getSentenceName(first.asset)},
   );
 }
 

@@ -1,10 +1,17 @@
+import {splitDate, type CalendarDate} from '@domain/calendarDate';
+import {getLastDate, isCloseCurrent} from '@domain/priceHistory';
 import type {ScenarioInput} from '@domain/scenarioInput';
 import type {Holding} from '@domain/scenarioResult';
 import type {Simulation} from '@domain/simulation';
 import {getTrend, type Trend} from '@domain/trend';
 import {getWorkTimeBucket, type WorkTime} from '@domain/workTime';
 import type {Localizer} from '@i18n/localizer';
-import {describeGain, describeWorkDuration} from '@i18n/scenarioMessages';
+import {
+  describeGain,
+  describeWorkDuration,
+  getSentenceName,
+  preventDateWrapping,
+} from '@i18n/scenarioMessages';
 import {buildShareQuestion} from '@i18n/shareMessages';
 
 interface CardSource {
@@ -52,9 +59,26 @@ function describeMultiple(
   });
 }
 
+function findLatestDate(holdings: Holding[]): CalendarDate {
+  const dates = holdings.map(({simulation}) => simulation.valuationDate);
+  return getLastDate({dates: dates.sort()});
+}
+
+/** Adds the year to an asset whose prices end before the card's date. */
+function buildHoldingName(
+  {asset, simulation: {valuationDate}}: Holding,
+  holdings: Holding[],
+  {t}: Localizer,
+): string {
+  const name = getSentenceName(asset);
+  return isCloseCurrent(valuationDate, findLatestDate(holdings))
+    ? name
+    : t('share.endedAsset', {asset: name, year: splitDate(valuationDate).year});
+}
+
 function describeHolding(
   {asset, simulation}: Holding,
-  {input, isAmountHidden}: CardSource,
+  {input, holdings, isAmountHidden}: CardSource,
   localizer: Localizer,
 ): CardHolding {
   const percent = localizer.formatPercentChange(simulation.gainPct);
@@ -68,7 +92,11 @@ function describeHolding(
         figure: localizer.formatMoney(simulation.currentValue),
         detail: isComparison ? percent : describeGain(simulation, localizer),
       };
-  return {...figures, name: asset.shortName, trend: getTrend(simulation.gain)};
+  return {
+    ...figures,
+    name: buildHoldingName({asset, simulation}, holdings, localizer),
+    trend: getTrend(simulation.gain),
+  };
 }
 
 function describeWorkTime(
@@ -86,7 +114,7 @@ function describeWorkTime(
   const subject = input.kind === 'compare' ? 'compare' : 'single';
   return localizer.t(`share.workTime.${subject}.${trend}`, {
     duration,
-    asset: asset.shortName,
+    asset: getSentenceName(asset),
   });
 }
 
@@ -95,20 +123,18 @@ export function buildCardText(
   localizer: Localizer,
 ): CardText {
   const {input, holdings, isAmountHidden} = source;
-  const [latestDate] = holdings
-    .map(({simulation}) => simulation.valuationDate)
-    .sort()
-    .reverse();
   return {
     question: buildShareQuestion(
       {input, leader: holdings[0], isAmountHidden},
-      localizer,
+      preventDateWrapping(localizer),
     ),
     holdings: holdings.map(holding =>
       describeHolding(holding, source, localizer),
     ),
     isFigureColored: isAmountHidden,
     workTime: describeWorkTime(source, localizer),
-    asOf: localizer.t('share.asOf', {date: localizer.formatDate(latestDate)}),
+    asOf: localizer.t('share.asOf', {
+      date: localizer.formatDate(findLatestDate(holdings)),
+    }),
   };
 }

@@ -31,7 +31,7 @@ export function StatusView({
       <AlertText variant="heading" align="center" style={styles.title}>
         {title}
       </AlertText>
-      <Typography color="textMuted" align="center">
+      <Typography color="textMuted" align="center" style={styles.message}>
         {message}
       </Typography>
       {action && <Button {...action} style={styles.button} />}
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     padding: spacing.xxl,
   },
   title: {marginTop: spacing.sm},
+  message: {maxWidth: 300},
   button: {
     minWidth: 180,
     maxWidth: '100%',

@@ -1,6 +1,19 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
-import {radius, spacing} from '@constants/layout';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
+import {durationsMs, radius, spacing} from '@constants/layout';
 import {fontFamilies, maxFontScales, textVariants} from '@constants/typography';
 import {useTheme} from '@context/ThemeContext';
 import type {TextFieldState} from '@interfaces/forms';
@@ -21,10 +34,26 @@ export function TextField({
   field,
   leading,
   trailing,
+  autoFocus,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const {colors, isDark} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+
+  // Android shows no keyboard for an input that is focused before its modal's window is.
+  const isFocusDelayed = autoFocus && Platform.OS === 'android';
+  useEffect(() => {
+    if (!isFocusDelayed) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => inputRef.current?.focus(),
+      durationsMs.medium,
+    );
+    return () => clearTimeout(timer);
+  }, [isFocusDelayed]);
+
   const validBorderColor = isFocused ? colors.primary : colors.border;
   const borderColor = field.errorMessage ? colors.loss : validBorderColor;
   return (
@@ -32,6 +61,8 @@ export function TextField({
       style={[styles.frame, {borderColor, backgroundColor: colors.surface}]}>
       {leading}
       <TextInput
+        ref={inputRef}
+        autoFocus={autoFocus && !isFocusDelayed}
         aria-label={label}
         value={field.text}
         onChangeText={field.onChangeText}

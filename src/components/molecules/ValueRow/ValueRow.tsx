@@ -42,6 +42,6 @@ export function ValueRow({
 const styles = StyleSheet.create({
   row: {minHeight: 52, justifyContent: 'center', paddingVertical: spacing.md},
   line: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
-  title: {flexGrow: 1, flexShrink: 1},
+  title: {flexGrow: 1, flexBasis: '45%'},
   value: {flexShrink: 1},
 });

@@ -55,7 +55,7 @@ export function AmountInput({
             aria-hidden
             variant="figure"
             allowFontScaling={false}
-            style={{fontSize}}>
+            style={[styles.currencySign, {fontSize}]}>
             $
           </Typography>
         )}
@@ -92,6 +92,8 @@ const styles = StyleSheet.create({
   header: {flexDirection: 'row', gap: spacing.md},
   label: {flex: 1},
   inputRow: {flexDirection: 'row', alignItems: 'center'},
+  // The font's own line height, as in the input, so that both share a baseline.
+  currencySign: {lineHeight: undefined},
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,4 +1,5 @@
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
+import {Keyboard} from 'react-native';
 import {Button} from '@components/atoms/Button';
 import {TextButton} from '@components/atoms/TextButton';
 import {Typography} from '@components/atoms/Typography';
@@ -33,6 +34,13 @@ export function DateSheet({
   const {t, formatDate} = useLocalizer();
   const [draftDate, setDraftDate] = useState<CalendarDate | null>(null);
   const date = draftDate ?? initialDate;
+
+  // iOS would bring the amount's keypad back when the sheet closes.
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
 
   function closeAfter(action?: () => void): void {
     action?.();

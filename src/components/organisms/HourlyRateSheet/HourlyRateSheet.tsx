@@ -24,12 +24,18 @@ export function HourlyRateSheet({
     setIsChoosingCurrency(false);
   }
 
+  function closeFromCurrencyList(): void {
+    setIsChoosingCurrency(false);
+    close();
+  }
+
   if (isChoosingCurrency) {
     return (
       <ModalSheet
         title={t('hourlyRate.currency')}
         isOpen={isOpen}
-        onClose={() => setIsChoosingCurrency(false)}>
+        onClose={closeFromCurrencyList}
+        onBack={() => setIsChoosingCurrency(false)}>
         <CurrencyList selectedValue={form.currency} onSelect={selectCurrency} />
       </ModalSheet>
     );

@@ -1,4 +1,10 @@
-import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -20,11 +26,14 @@ import {Typography} from '@components/atoms/Typography';
 import {durationsMs, radius, SCREEN_MARGIN, spacing} from '@constants/layout';
 import {useLocalizer} from '@context/LocalizerContext';
 import {useTheme} from '@context/ThemeContext';
+import {registerOpenSheet} from '@utils/openSheets';
 
 interface ModalSheetProps {
   title: string;
   isOpen: boolean;
   onClose: () => void;
+  /** On a nested page of the sheet, the user's close actions call this instead of `onClose`. */
+  onBack?: () => void;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
@@ -35,6 +44,7 @@ export function ModalSheet({
   title,
   isOpen,
   onClose,
+  onBack = onClose,
   footer,
   children,
 }: ModalSheetProps): ReactElement | null {
@@ -60,6 +70,12 @@ export function ModalSheet({
     return () => clearTimeout(timer);
   }, [isOpen, progress]);
 
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(
+    () => (isOpen ? registerOpenSheet(() => closeSheet()) : undefined),
+    [isOpen],
+  );
+
   const backdropOpacity = useAnimatedStyle(() => ({opacity: progress.get()}));
   const sheetPosition = useAnimatedStyle(() => ({
     transform: [{translateY: (1 - progress.get()) * height}],
@@ -73,7 +89,7 @@ export function ModalSheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}>
+      onRequestClose={onBack}>
       <Animated.View
         style={[
           StyleSheet.absoluteFill,
@@ -83,7 +99,7 @@ export function ModalSheet({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={onBack}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
@@ -91,7 +107,7 @@ export function ModalSheet({
         behavior="padding"
         style={[styles.frame, {paddingTop: insets.top + spacing.sm}]}>
         <Animated.View
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={onBack}
           style={[
             styles.sheet,
             {
@@ -111,7 +127,7 @@ export function ModalSheet({
             <IconButton
               icon="close"
               label={t('common.close')}
-              onPress={onClose}
+              onPress={onBack}
             />
           </View>
           <ScrollView

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   },
   text: {flex: 1},
   line: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
-  name: {flexGrow: 1, flexShrink: 1},
+  name: {flexGrow: 1, flexBasis: '35%'},
 });

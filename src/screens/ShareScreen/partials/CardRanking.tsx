@@ -6,11 +6,16 @@ import {getTrendColor} from '@utils/trendStyle';
 import type {CardText} from '../mappers';
 import {CardTypography} from './CardTypography';
 
+/** A longer figure leaves no room for the detail beside the name. */
+const MAX_FIGURE_LENGTH_WITH_DETAIL = 13;
+const FIGURE_CHARACTER_WIDTH = 9.4;
+
 export function CardRanking({
   text: {holdings, isFigureColored},
 }: {
   text: CardText;
 }): ReactElement {
+  const figureLength = Math.max(...holdings.map(({figure}) => figure.length));
   return (
     <View style={styles.ranking}>
       {holdings.map(({name, figure, detail, trend}, index) => (
@@ -26,11 +31,13 @@ export function CardRanking({
             isNumeric
             variant="caption"
             color={getTrendColor(trend)}>
-            {detail}
+            {figureLength <= MAX_FIGURE_LENGTH_WITH_DETAIL && detail}
           </CardTypography>
           <CardTypography
             isNumeric
             weight="semibold"
+            align="right"
+            style={{minWidth: figureLength * FIGURE_CHARACTER_WIDTH}}
             color={isFigureColored ? getTrendColor(trend) : 'text'}>
             {figure}
           </CardTypography>

@@ -88,7 +88,7 @@ export function DateGrid({
         <Typography
           key={index}
           aria-hidden
-          isFitted
+          allowFontScaling={false}
           variant="caption"
           color="textMuted"
           align="center"

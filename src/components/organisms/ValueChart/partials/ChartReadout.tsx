@@ -34,7 +34,7 @@ export function ChartReadout({
   };
 
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.readout}>
       <View style={styles.row}>
         <ScrubText
           testID="chart-date"
@@ -61,6 +61,7 @@ export function ChartReadout({
 }
 
 const styles = StyleSheet.create({
+  readout: {pointerEvents: 'none'},
   row: {flexDirection: 'row'},
   date: {flex: 0.7, textAlign: 'left'},
 });

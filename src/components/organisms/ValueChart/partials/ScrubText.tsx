@@ -63,7 +63,6 @@ const styles = StyleSheet.create({
     fontSize: textVariants.small.fontSize,
     fontVariant: ['tabular-nums'],
     textAlign: 'right',
-    pointerEvents: 'none',
   },
   muted: {fontFamily: fontFamilies.regular},
 });
