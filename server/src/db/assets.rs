@@ -45,12 +45,8 @@ pub async fn search_entries(
     let word_prefixes: Vec<String> = terms.words().iter().map(|word| format!("{word}:*")).collect();
 
     // `~` sorts after every letter and digit, so BETWEEN is a prefix match that uses the index.
-    sqlx::query_as!(
-        CatalogueEntry,
-        r#"SELECT symbol AS "symbol!: _", asset_type AS "asset_type!: _", name,
-               coalesce(first_date, start_date) AS "earliest_date!",
-               first_date IS NOT NULL AS "has_history!"
-           FROM assets LEFT JOIN price_histories USING (symbol)
+    let symbols = sqlx::query_scalar!(
+        r#"SELECT symbol AS "symbol: Symbol" FROM assets
            WHERE symbol = ANY($1) OR symbol = ANY($2)
                OR symbol_key BETWEEN $3 AND $3 || '~'
                OR name_words @@ $4::text::tsquery
@@ -74,7 +70,8 @@ pub async fn search_entries(
         MAX_RESULT_COUNT,
     )
     .fetch_all(pool)
-    .await
+    .await?;
+    find_by_symbols(pool, &symbols).await
 }
 
 /// The catalogue entries that a name may be written to.

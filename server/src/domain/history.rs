@@ -3,7 +3,7 @@
 use std::ops::RangeInclusive;
 
 use chrono::{Days, NaiveDate};
-use serde::Serialize;
+use serde::{Serialize, Serializer};
 use utoipa::ToSchema;
 
 use super::{
@@ -49,7 +49,13 @@ pub struct PricePoint {
     pub close: f64,
     /// The provider's close adjusted for splits and reinvested dividends. Null for crypto.
     #[schema(required)]
+    #[serde(serialize_with = "serialize_as_f32")]
     pub adj_close: Option<f64>,
+}
+
+/// No calculation uses `adj_close`, and its digits after the seventh do not compress.
+fn serialize_as_f32<S: Serializer>(value: &Option<f64>, serializer: S) -> Result<S::Ok, S::Error> {
+    value.map(|value| value as f32).serialize(serializer)
 }
 
 #[derive(Debug, Serialize, ToSchema)]

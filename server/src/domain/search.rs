@@ -2,8 +2,10 @@ use deunicode::deunicode;
 use serde::Deserialize;
 
 const MAX_QUERY_LENGTH: usize = 100;
+/// Words that people add to a name, as in "tesla stock".
+const GENERIC_WORDS: &[&str] = &["acciones", "price", "shares", "stock", "stocks"];
 
-/// Trimmed search text of bounded length, without control characters.
+/// Trimmed search text of bounded length, without control characters or a generic last word.
 #[derive(Debug, Default, Deserialize)]
 #[serde(try_from = "String")]
 pub struct SearchQuery(String);
@@ -22,7 +24,13 @@ impl TryFrom<String> for SearchQuery {
     type Error = InvalidSearchQuery;
 
     fn try_from(text: String) -> Result<Self, InvalidSearchQuery> {
-        let text = text.split_whitespace().collect::<Vec<_>>().join(" ");
+        let mut words: Vec<&str> = text.split_whitespace().collect();
+        while let [_, .., last_word] = words[..]
+            && GENERIC_WORDS.contains(&last_word.to_lowercase().as_str())
+        {
+            words.pop();
+        }
+        let text = words.join(" ");
         let is_valid = text.chars().count() <= MAX_QUERY_LENGTH && !text.contains(char::is_control);
         is_valid.then_some(Self(text)).ok_or(InvalidSearchQuery)
     }

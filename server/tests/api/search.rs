@@ -39,6 +39,7 @@ async fn best_match_is_first(pool: PgPool) {
         ("mcdonald's", "MCD"),
         ("app", "APP"),
         ("appl", "AAPL"),
+        ("Apple stock price", "AAPL"),
     ] {
         assert_eq!(client.search_assets(query).await[0]["symbol"], expected, "{query}");
     }

@@ -67,9 +67,11 @@ pub async fn get_prices(
     ApiQuery(query): ApiQuery<PricesQuery>,
     request_headers: HeaderMap,
 ) -> Result<Response, ApiError> {
+    // Boxed on first poll, so that a cache hit does not allocate or move the large future.
+    let build_on_miss = async { Box::pin(build_response(&state, &query)).await };
     let cached_response = state
         .price_responses
-        .try_get_with_by_ref(&query, build_response(&state, &query))
+        .try_get_with_by_ref(&query, build_on_miss)
         .await
         .map_err(Arc::unwrap_or_clone)?;
     Ok(cached_response.to_response(&request_headers))
