@@ -27,15 +27,22 @@ export async function loadEntitlementStore(
 ): Promise<StoreApi<EntitlementState>> {
   const runExclusively = pLimit(1);
   const storedEntitlement = await readEntitlement(userStore);
-  // A verification's answer is outdated once a later one starts, or a purchase or restore ends.
-  let latestOperationId = 0;
+  // A verification is numbered when it starts; a purchase or a restore, when it ends.
+  let sequenceCounter = 0;
+  let appliedSequenceNumber = 0;
 
   return createStore<EntitlementState>((set, get) => {
-    function applyAnswer(answer: Ownership | PurchaseOutcome): void {
+    /** A cancelled, failed or unreachable `answer` changes nothing and supersedes nothing. */
+    function applyAnswer(
+      answer: Ownership | PurchaseOutcome,
+      sequenceNumber: number,
+    ): void {
       if (answer.status === 'pending') {
+        appliedSequenceNumber = sequenceNumber;
         set({isPaymentPending: true});
       }
       if (answer.status === 'owned' || answer.status === 'notOwned') {
+        appliedSequenceNumber = sequenceNumber;
         const entitlement: Entitlement = {
           isPro: answer.status === 'owned',
           transactionId:
@@ -54,20 +61,19 @@ export async function loadEntitlementStore(
       entitlement: storedEntitlement,
       isPaymentPending: false,
       verifyEntitlement: async () => {
-        const operationId = ++latestOperationId;
+        const sequenceNumber = ++sequenceCounter;
         const ownership = await billing.isPro();
-        if (operationId !== latestOperationId) {
+        if (sequenceNumber < appliedSequenceNumber) {
           return;
         }
         if (get().isPaymentPending && ownership.status === 'owned') {
           onPurchase();
         }
-        applyAnswer(ownership);
+        applyAnswer(ownership, sequenceNumber);
       },
       buyPro: async () => {
         const outcome = await billing.buy();
-        latestOperationId++;
-        applyAnswer(outcome);
+        applyAnswer(outcome, ++sequenceCounter);
         if (outcome.status === 'owned') {
           onPurchase();
         }
@@ -75,8 +81,7 @@ export async function loadEntitlementStore(
       },
       restorePro: async () => {
         const ownership = await billing.restore();
-        latestOperationId++;
-        applyAnswer(ownership);
+        applyAnswer(ownership, ++sequenceCounter);
         return ownership.status;
       },
     };
