@@ -62,7 +62,7 @@ export async function loadAnalytics(
   return {
     setEnabled: value => {
       isEnabled = value;
-      if (!isEnabled && queue) {
+      if (!isEnabled) {
         setQueue(null);
       }
     },
@@ -86,7 +86,7 @@ export async function loadAnalytics(
     },
     flushEvents: () =>
       sendExclusively(async () => {
-        while (queue && queue.events.length > 0) {
+        while (isEnabled && queue && queue.events.length > 0) {
           await sendBatch(queue);
         }
       }).catch(ignoreError),
