@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import {createStore, type StoreApi} from 'zustand';
 import {
   readRecentAssets,
@@ -15,12 +16,15 @@ export interface RecentAssetState {
 export async function loadRecentAssetStore(
   userStore: KeyValueStore,
 ): Promise<StoreApi<RecentAssetState>> {
+  const runExclusively = pLimit(1);
   const recentAssets = await readRecentAssets(userStore);
   return createStore<RecentAssetState>((set, get) => ({
     recentAssets,
     recordAssetUse: asset => {
       set({recentAssets: addRecentAsset(get().recentAssets, asset)});
-      writeRecentAssets(userStore, get().recentAssets).catch(ignoreError);
+      runExclusively(() =>
+        writeRecentAssets(userStore, get().recentAssets),
+      ).catch(ignoreError);
     },
   }));
 }
