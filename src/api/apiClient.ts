@@ -5,9 +5,9 @@ import type {UsageEvent} from '@domain/usageEvent';
 import type {SendRequest} from '@interfaces/services';
 import {ApiError, createStatusError} from './apiError';
 import {parsePriceResponse, type FetchedPrices} from './priceResponse';
-import type {paths} from './schema.generated';
+import type {components, paths} from './schema.generated';
 
-/** Each method rejects with an `ApiError`. */
+/** `getErrorKind` classifies every rejection. */
 export interface ApiClient {
   /** An empty `query` returns popular assets. */
   searchAssets(query: string): Promise<Asset[]>;
@@ -41,6 +41,13 @@ async function sendWithTimeout<Data>(
   return data as Data;
 }
 
+function parseRate({rate}: components['schemas']['FxResponse']): number {
+  if (!(Number.isFinite(rate) && rate > 0)) {
+    throw new ApiError('server');
+  }
+  return rate;
+}
+
 export function createApiClient(
   baseUrl: string,
   sendRequest: SendRequest,
@@ -59,7 +66,7 @@ export function createApiClient(
     fetchUsdRate: from =>
       sendWithTimeout(signal =>
         client.GET('/fx', {params: {query: {from, to: 'USD'}}, signal}),
-      ).then(({rate}) => rate),
+      ).then(parseRate),
     sendEvents: events =>
       sendWithTimeout(signal =>
         client.POST('/events', {body: {events}, signal}),
