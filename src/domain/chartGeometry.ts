@@ -9,7 +9,7 @@ export interface ChartSize {
   height: number;
 }
 
-/** Plain data, so that the UI thread can place the scrub cursor. */
+/** Plain data, so that the UI thread can position the scrub cursor. */
 export interface ChartScale extends ChartSize {
   type: ScaleType;
   min: number;
@@ -30,7 +30,7 @@ export interface ChartGeometry {
   isLogScaleAvailable: boolean;
 }
 
-/** Room for the stroke and the end marker. */
+/** Keeps the stroke and the end marker inside the chart's bounds. */
 const PADDING = {left: 2, right: 6, vertical: 8};
 const BUCKET_WIDTH = 3;
 const GRID_LINE_COUNT = 3;

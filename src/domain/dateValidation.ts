@@ -97,9 +97,10 @@ export function findDateError({
   if (coverageError) {
     return coverageError;
   }
+  const lastDate = coverages[0]?.lastDate ?? today;
   const purchaseCount = countScheduledDates(
     schedule,
-    coverages[0]?.lastDate ?? today,
+    lastDate < today ? lastDate : today,
   );
   return purchaseCount > MAX_PURCHASES ? {type: 'tooManyPurchases'} : null;
 }

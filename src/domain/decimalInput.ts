@@ -26,7 +26,8 @@ const RANGE_CHECKS = {
 export type DecimalFieldName = keyof typeof RANGE_CHECKS;
 
 /** Spaces, apostrophes (Swiss grouping) and currency signs such as `€`, `US$` and `USD`. */
-const IGNORED_TEXT = /[\s'’¢£¥\u20a0-\u20c0]|USD|(?:US|CA|AU?|NZ|MX|HK|R)?\$/gi;
+const IGNORED_TEXT =
+  /[\s'’¢£¥\u20a0-\u20c0]|USD|CHF|kr\.?|zł|(?:US|CA?|AU?|NZ|MX|HK|R|S)?\$/gi;
 const EASTERN_ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const FINAL_DECIMALS = /[.,](\d{0,2})$/;
 const THOUSANDS_GROUPING = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;

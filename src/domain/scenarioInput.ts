@@ -7,7 +7,7 @@ export type ScenarioKind = (typeof SCENARIO_KINDS)[number];
 export const MIN_COMPARE_ASSETS = 2;
 export const MAX_COMPARE_ASSETS = 5;
 
-/** A complete question. Only `dca` has a frequency, and only `compare` has several assets. */
+/** The inputs of a calculation. Only `dca` has a frequency, and only `compare` has several assets. */
 export interface ScenarioInput extends Schedule {
   kind: ScenarioKind;
   assets: Asset[];
@@ -15,7 +15,7 @@ export interface ScenarioInput extends Schedule {
   amount: number;
 }
 
-/** Equal for inputs that ask the same question, whatever the order of their assets. */
+/** Equal for inputs that differ at most in the order of `assets`. */
 export function getInputKey({
   kind,
   assets,

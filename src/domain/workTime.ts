@@ -12,6 +12,7 @@ export interface WorkTime {
 
 const DAYS_PER_WEEK = 5;
 const DAYS_PER_YEAR = 260;
+const SIGNIFICANT_DIGITS = 12;
 
 const BUCKETS = [
   {name: 'overDecade', minDays: DAYS_PER_YEAR * 10},
@@ -28,9 +29,9 @@ export function calculateWorkTime(
   hourlyRateUsd: number,
   hoursPerDay: number,
 ): WorkTime {
-  // Whole cents, so that floating-point error cannot put an exact week under one week.
   const hours = roundToCents(Math.abs(gainUsd)) / hourlyRateUsd;
-  const days = hours / hoursPerDay;
+  // Rounded, so that floating-point error cannot put an exact week under one week.
+  const days = Number((hours / hoursPerDay).toPrecision(SIGNIFICANT_DIGITS));
   if (days >= DAYS_PER_YEAR) {
     return {days, unit: 'years', unitCount: days / DAYS_PER_YEAR};
   }
