@@ -1,8 +1,8 @@
 import {
-  addDays,
   addMonths,
   countDaysBetween,
   countMonthsBetween,
+  listDatesAtInterval,
   type CalendarDate,
 } from './calendarDate';
 
@@ -41,23 +41,19 @@ export function countScheduledDates(
   return Math.floor(dayCount / INTERVAL_DAYS[frequency]) + 1;
 }
 
-/** Derived from `startDate`, so a short month does not shift later purchases. */
-function getScheduledDate(
-  {startDate, frequency}: Schedule,
-  index: number,
-): CalendarDate {
-  if (frequency === null) {
-    return startDate;
-  }
-  return frequency === 'monthly'
-    ? addMonths(startDate, index)
-    : addDays(startDate, index * INTERVAL_DAYS[frequency]);
-}
-
 export function listScheduledDates(
   schedule: Schedule,
   cutoffDate: CalendarDate,
 ): CalendarDate[] {
+  const {startDate, frequency} = schedule;
   const length = countScheduledDates(schedule, cutoffDate);
-  return Array.from({length}, (_, index) => getScheduledDate(schedule, index));
+  switch (frequency) {
+    case null:
+      return length === 0 ? [] : [startDate];
+    case 'monthly':
+      // Derived from `startDate`, so a short month does not shift later purchases.
+      return Array.from({length}, (_, index) => addMonths(startDate, index));
+    default:
+      return listDatesAtInterval(startDate, INTERVAL_DAYS[frequency], length);
+  }
 }
