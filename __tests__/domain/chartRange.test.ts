@@ -1,4 +1,4 @@
-import {selectChartRange} from '@domain/chartRange';
+import {listChartColumns, selectChartRange} from '@domain/chartRange';
 import {TODAY} from '../support/domainBuilders';
 
 function buildSeries(dates) {
@@ -49,3 +49,21 @@ test('the range of a delisted asset counts back from its last close', () => {
     '2022-10-27',
   ]);
 });
+
+test.each([
+  ['start at it', [1000, 12_000], 2],
+  ['cross it', [300, 4000], 2],
+  ['stay far above it', [10_000, 12_000], 1],
+  ['stay far below it', [50, 40], 1],
+])(
+  'with $1,000 invested, values that %s (%j) give %d lines',
+  (_, values, expectedCount) => {
+    const series = {
+      dates: ['2026-01-02', '2026-12-31'],
+      valueColumns: [Float64Array.from(values)],
+      invested: Float64Array.of(1000, 1000),
+    };
+
+    expect(listChartColumns(series)).toHaveLength(expectedCount);
+  },
+);

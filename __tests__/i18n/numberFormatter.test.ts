@@ -6,6 +6,7 @@ function createFormatter(locale) {
 
 test.each([
   ['formatMoney', 12_390.0119, '$12,390.01'],
+  ['formatMoney', 27.125, '$27.13'],
   ['formatMoney', 0, '$0.00'],
   ['formatAmount', 1000, '$1,000'],
   ['formatAmount', 27.5, '$27.50'],
@@ -42,6 +43,12 @@ test.each([
   ['formatPercentChange', -3.5, '−3,5\u00a0%'],
 ])('in de-DE, %s(%d) is "%s"', (functionName, value, expected) => {
   expect(createFormatter('de-DE')[functionName](value)).toBe(expected);
+});
+
+test('compact money keeps its suffix after non-Latin digits', () => {
+  expect(createFormatter('ar-EG').formatCompactMoney(2_500_000)).toContain(
+    '٢٫٥M',
+  );
 });
 
 test('an hourly rate has the sign of its own currency', () => {

@@ -101,7 +101,7 @@ export function createNumberFormatter(
       if (magnitude < 1) {
         return formatUsd(usd, Number.isInteger(usd) ? 0 : 2, 2);
       }
-      const lastDigit = /\d(?=\D*$)/;
+      const lastDigit = /\p{Nd}(?=\P{Nd}*$)/u;
       return formatUsd(usd / 1000 ** magnitude, 0, 5).replace(
         lastDigit,
         `$&${magnitudeSuffixes[magnitude - 1]}`,

@@ -10,6 +10,7 @@ import type {CalendarDate} from '@domain/calendarDate';
 import {buildChartGeometry, type ScaleType} from '@domain/chartGeometry';
 import {
   CHART_RANGES,
+  listChartColumns,
   selectChartRange,
   type ChartRange,
 } from '@domain/chartRange';
@@ -53,7 +54,7 @@ export function ValueChart({
   const geometry = useMemo(
     () =>
       buildChartGeometry(
-        [...visibleSeries.valueColumns, visibleSeries.invested],
+        listChartColumns(visibleSeries),
         {width, height: PLOT_HEIGHT},
         scaleType,
       ),

@@ -10,6 +10,7 @@ import {Sparkline} from '@components/molecules/Sparkline';
 import {spacing} from '@constants/layout';
 import {useLocalizer} from '@context/LocalizerContext';
 import {useTheme} from '@context/ThemeContext';
+import {listChartColumns} from '@domain/chartRange';
 import type {Holding} from '@domain/scenarioResult';
 import {buildChartSeries} from '@domain/valueSeries';
 import {getTrendColor} from '@utils/trendStyle';
@@ -31,10 +32,13 @@ export function ShareCard({holdings, text}: ShareCardProps): ReactElement {
   const {t} = useLocalizer();
   const theme = useTheme();
   const [chartHeight, setChartHeight] = useState(0);
-  const columns = useMemo(() => {
-    const series = buildChartSeries(holdings.map(({simulation}) => simulation));
-    return [...series.valueColumns, series.invested];
-  }, [holdings]);
+  const columns = useMemo(
+    () =>
+      listChartColumns(
+        buildChartSeries(holdings.map(({simulation}) => simulation)),
+      ),
+    [holdings],
+  );
   const [{figure, detail, trend}] = text.holdings;
 
   return (

@@ -25,7 +25,7 @@ import {getY, type ChartGeometry} from '@domain/chartGeometry';
 const LABEL_HEIGHT = textVariants.caption.lineHeight;
 
 interface ChartPlotProps {
-  /** Has one line for each of `lineStyles`, then the invested line. */
+  /** Has one line for each of `lineStyles`, then possibly the invested line. */
   geometry: ChartGeometry;
   lineStyles: LineStyle[];
   /** The plot cross-fades when this changes. */
