@@ -22,8 +22,10 @@ export function useIncomingLinks(isOnboarded: boolean): void {
   }, [linkSource]);
 
   useEffect(() => {
+    const controller = new AbortController();
     if (link && isOnboarded) {
-      openLink(link);
+      openLink(link, controller.signal);
     }
+    return () => controller.abort();
   }, [link, isOnboarded]);
 }

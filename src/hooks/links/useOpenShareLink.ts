@@ -4,11 +4,17 @@ import {createOpenFormAction} from '../forms/formNavigation';
 import {useRootNavigation} from '../useRootNavigation';
 import {resolveShareLink} from './resolveShareLink';
 
-export function useOpenShareLink(): (link: ParsedShareLink) => Promise<void> {
+/** The returned function opens nothing if `signal` is aborted during the asset lookup. */
+export function useOpenShareLink(): (
+  link: ParsedShareLink,
+  signal?: AbortSignal,
+) => Promise<void> {
   const runtime = useRuntime();
   const navigation = useRootNavigation();
-  return async link =>
-    navigation.dispatch(
-      createOpenFormAction(await resolveShareLink(runtime, link)),
-    );
+  return async (link, signal) => {
+    const prefill = await resolveShareLink(runtime, link);
+    if (!signal?.aborted) {
+      navigation.dispatch(createOpenFormAction(prefill));
+    }
+  };
 }

@@ -1,0 +1,277 @@
+import {screen} from '@testing-library/react-native';
+import {SLOW_RESPONSE_DELAY_MS} from '../../dev/fakes/fakeNetwork';
+import {createServices, launchApp, renderApp, restartApp} from '../support/app';
+import {
+  buildLink,
+  buyPro,
+  chooseAsset,
+  COMPARE_INPUT,
+  DCA_INPUT,
+  openResult,
+  openSharePreview,
+  openUrl,
+} from '../support/flows';
+import {
+  advanceTimers,
+  enterText,
+  openTab,
+  pressButton,
+} from '../support/interactions';
+import {setNetwork} from '../support/network';
+import {
+  getButton,
+  listAlerts,
+  listRowTexts,
+  queryButton,
+  queryPaywall,
+} from '../support/queries';
+
+const INVALID_NOTICE =
+  'Part of that link couldn’t be read. Fill in what’s missing.';
+const DCA_QUESTION =
+  'What would $100 monthly in Apple from Jan 31, 2020 to Apr 30, 2020 be worth today?';
+
+describe.each(['https://hindworth.test/share', 'hindworth://share'])(
+  'a link to %s',
+  baseUrl => {
+    const url = `${baseUrl}?kind=lump&assets=KO&startDate=2015-01-02&amount=250&src=share&medium=card`;
+    const question =
+      'What would $250 in Coca-Cola on Jan 2, 2015 be worth today?';
+
+    test('fills Calculate on a cold start', async () => {
+      const {userStore} = await launchApp();
+
+      await restartApp({...createServices({initialUrl: url}), userStore});
+
+      expect(screen.getByText(question)).toBeOnTheScreen();
+    });
+
+    test('fills Calculate on a warm start, from another tab', async () => {
+      const services = await launchApp();
+      await openTab('Settings');
+
+      await openUrl(services, url);
+
+      expect(screen.getByText(question)).toBeOnTheScreen();
+    });
+
+    test('fills Calculate after onboarding', async () => {
+      await renderApp(createServices({initialUrl: url}));
+
+      await pressButton('Continue');
+
+      expect(screen.getByText(question)).toBeOnTheScreen();
+    });
+
+    test('fills Calculate when it arrives during onboarding', async () => {
+      const services = createServices();
+      await renderApp(services);
+
+      await openUrl(services, url);
+      await pressButton('Continue');
+
+      expect(screen.getByText(question)).toBeOnTheScreen();
+    });
+  },
+);
+
+describe('for a free user', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await launchApp();
+  });
+
+  test('the notice of a link can be dismissed', async () => {
+    await openUrl(services, buildLink());
+    expect(listAlerts()).toEqual(['Filled in from a shared link']);
+
+    await pressButton('OK');
+    expect(listAlerts()).toEqual([]);
+  });
+
+  test('a link closes the screens above the tabs', async () => {
+    await openResult(services);
+    await openSharePreview();
+
+    await openUrl(services, buildLink({assets: 'KO'}));
+
+    expect(listRowTexts('Asset')).toContain('The Coca-Cola Company');
+  });
+
+  test('the same link fills the form a second time', async () => {
+    await openUrl(services, buildLink());
+    await enterText('Amount', '5');
+
+    await openUrl(services, buildLink());
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1,000');
+  });
+
+  test('an edit of a link’s values survives navigation', async () => {
+    await openUrl(services, buildLink());
+    await enterText('Amount', '5');
+
+    await pressButton('Calculate');
+    await pressButton('Back');
+    await openTab('Saved');
+    await openTab('Calculate');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('5');
+  });
+
+  test('a link with a slow lookup does not replace a later link', async () => {
+    await setNetwork(services, 'slow', 'q=NVDA');
+    await openUrl(services, buildLink({assets: 'NVDA'}));
+    await openUrl(services, buildLink({assets: 'KO'}));
+
+    await advanceTimers(SLOW_RESPONSE_DELAY_MS);
+
+    expect(listRowTexts('Asset')).toContain('The Coca-Cola Company');
+  });
+
+  test('a comparison link fills Compare', async () => {
+    await openUrl(services, buildLink(COMPARE_INPUT));
+
+    expect(
+      screen.getByText('$1,000 on Jan 2, 2015: Apple or Bitcoin?'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a link without an amount asks for one', async () => {
+    await openUrl(
+      services,
+      'hindworth://share?kind=lump&assets=AAPL&startDate=2015-01-02',
+    );
+
+    expect(listAlerts()).toEqual([
+      'The sender kept the amount private. Choose your own.',
+    ]);
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+  });
+
+  test('an invalid amount empties only its field, with a notice', async () => {
+    await openUrl(services, buildLink({amount: 'lots'}));
+
+    expect(listAlerts()).toEqual([INVALID_NOTICE]);
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+    expect(listRowTexts('Asset')).toContain('Apple Inc.');
+  });
+
+  test.each([
+    [{startDate: '2015-02-30'}, 'Start date Choose a date'],
+    [{assets: '../x'}, 'Asset Choose an asset'],
+    [{assets: 'UNLISTED'}, 'Asset Choose an asset'],
+  ])('%j empties its field, with a notice', async (parameters, expected) => {
+    await openUrl(services, buildLink());
+
+    await openUrl(services, buildLink(parameters));
+
+    expect(listAlerts()).toEqual([INVALID_NOTICE]);
+    expect(getButton(expected)).toBeOnTheScreen();
+  });
+
+  test('a URL that is not a share link is ignored', async () => {
+    await openTab('Settings');
+
+    await openUrl(services, 'https://hindworth.test/privacy');
+
+    expect(screen.getByRole('tab', {name: 'Settings'})).toBeSelected();
+  });
+
+  test('Retry repeats a failed asset lookup', async () => {
+    await setNetwork(services, 'unreachable');
+    await openUrl(services, buildLink());
+    expect(listAlerts()).toEqual([
+      'Couldn’t look up the link’s assets. Check your connection.',
+    ]);
+
+    await setNetwork(services, 'online');
+    await pressButton('Retry');
+    expect(listRowTexts('Asset')).toContain('Apple Inc.');
+  });
+
+  describe('a DCA link', () => {
+    beforeEach(() => openUrl(services, buildLink(DCA_INPUT)));
+
+    test('opens the Paywall over a filled Lump Sum form', async () => {
+      expect(queryPaywall()).toBeOnTheScreen();
+
+      await pressButton('Close');
+      expect(
+        screen.getByText(
+          'What would $100 in Apple on Jan 31, 2020 be worth today?',
+        ),
+      ).toBeOnTheScreen();
+    });
+
+    test('fills the DCA form after a purchase', async () => {
+      await buyPro();
+
+      expect(screen.getByText(DCA_QUESTION)).toBeOnTheScreen();
+    });
+
+    test('keeps an amount that was typed before the purchase', async () => {
+      await pressButton('Close');
+      await enterText('Amount', '75');
+      await pressButton('See Pro');
+
+      await buyPro();
+
+      expect(screen.getByLabelText('Amount per purchase')).toHaveDisplayValue(
+        '75',
+      );
+    });
+
+    test('no longer offers Pro after a purchase from Settings', async () => {
+      await pressButton('Close');
+      await openTab('Settings');
+      await pressButton('See Pro');
+
+      await buyPro();
+
+      await openTab('Calculate');
+      expect(queryButton('See Pro')).toBeNull();
+    });
+  });
+
+  describe('a link to a comparison of three assets', () => {
+    beforeEach(() =>
+      openUrl(services, buildLink({kind: 'compare', assets: 'AAPL,KO,NVDA'})),
+    );
+
+    test('fills two slots, with a notice', () => {
+      expect(listAlerts()).toEqual([
+        'This link has more than two assets. Here are the first two.',
+      ]);
+      expect(
+        screen.getByText('$1,000 on Jan 2, 2015: Apple or Coca-Cola?'),
+      ).toBeOnTheScreen();
+    });
+
+    test('does not repeat an asset that was chosen before the purchase', async () => {
+      await chooseAsset('NVDA', 'Asset 2');
+      await pressButton('See Pro');
+
+      await buyPro();
+
+      expect(
+        screen.getByText('$1,000 on Jan 2, 2015: Apple or NVIDIA?'),
+      ).toBeOnTheScreen();
+    });
+
+    test('fills the third slot after a purchase', async () => {
+      await pressButton('See Pro');
+
+      await buyPro();
+
+      expect(listRowTexts('Asset 3')).toContain('NVIDIA Corporation');
+    });
+  });
+});
+
+test('a DCA link fills the DCA form for a Pro user', async () => {
+  await launchApp({isPro: true, initialUrl: buildLink(DCA_INPUT)});
+
+  expect(screen.getByText(DCA_QUESTION)).toBeOnTheScreen();
+});
