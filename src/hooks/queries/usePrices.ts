@@ -27,6 +27,7 @@ function combineResults(results: UseQueryResult<LoadedPrices>[]): PricesState {
   };
 }
 
+/** `retry` skips the assets whose prices are fresh. */
 export function usePrices(assets: Asset[]): PricesState & {retry: () => void} {
   const runtime = useRuntime();
   const queries = assets.map(asset => getPriceQuery(runtime, asset));
@@ -35,7 +36,10 @@ export function usePrices(assets: Asset[]): PricesState & {retry: () => void} {
     ...state,
     retry: () =>
       queries.forEach(({queryKey}) =>
-        runtime.queryClient.refetchQueries({queryKey}, {cancelRefetch: false}),
+        runtime.queryClient.refetchQueries(
+          {queryKey, stale: true},
+          {cancelRefetch: false},
+        ),
       ),
   };
 }
