@@ -31,30 +31,32 @@ export interface DecimalField extends TextFieldState {
 export function useDecimalField<Values extends FieldValues>({
   control,
   name,
-  isOptional,
+  isOptional = false,
 }: DecimalFieldOptions<Values>): DecimalField {
   const localizer = useLocalizer();
   const {decimalMark} = localizer;
   const typedTextRef = useRef<string | null>(null);
 
-  function validateText(text: string): string | true {
+  function isTextValid(text: string): boolean {
     const {error} = parseDecimalInput(text, name, decimalMark);
-    return error === null || (error === 'empty' && isOptional)
-      ? true
-      : describeDecimalError(error, name, localizer);
+    return error === null || (error === 'empty' && isOptional);
   }
 
   const {field, fieldState} = useController({
     control,
     name,
-    rules: {validate: validateText},
+    rules: {validate: isTextValid},
   });
   const text: string = field.value;
+  const parsed = parseDecimalInput(text, name, decimalMark);
 
   return {
     text,
-    value: parseDecimalInput(text, name, decimalMark).value,
-    errorMessage: fieldState.error?.message ?? null,
+    value: parsed.value,
+    errorMessage:
+      fieldState.invalid && parsed.error
+        ? describeDecimalError(parsed.error, name, localizer)
+        : null,
     onChangeText: editedText => {
       const isPrefilled = text !== typedTextRef.current;
       typedTextRef.current = isPrefilled
