@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
+import {useStore} from 'zustand';
 import {useRuntime} from '@context/RuntimeContext';
 import {isReviewPromptDue} from '@domain/settings';
 
@@ -17,11 +18,13 @@ export function useReviewPrompt({
   isResultUnobstructed,
   hasJustSaved,
 }: ReviewPromptOptions): void {
-  const {services, settingsStore} = useRuntime();
+  const {services, settingsStore, snackbarStore} = useRuntime();
   const isFocused = useIsFocused();
+  const isErrorShown = useStore(snackbarStore, state => state.message?.isError);
+  const canPrompt = isFocused && isResultUnobstructed && !isErrorShown;
 
   useEffect(() => {
-    if (!isFocused || !isResultUnobstructed) {
+    if (!canPrompt) {
       return undefined;
     }
     const timer = setTimeout(() => {
@@ -33,5 +36,5 @@ export function useReviewPrompt({
       }
     }, PROMPT_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isFocused, isResultUnobstructed, hasJustSaved, services, settingsStore]);
+  }, [canPrompt, hasJustSaved, services, settingsStore]);
 }
