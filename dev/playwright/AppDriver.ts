@@ -81,14 +81,20 @@ export class AppDriver {
     await this.page.getByRole('tab', {name}).click();
   }
 
+  /** The previous list stays under the "Results" heading until the search ends. */
+  async searchAssets(query: string): Promise<void> {
+    await this.getField('Name or ticker').fill(query);
+    await this.getText('Results').waitFor();
+    await this.page.getByLabel('Searching').waitFor({state: 'detached'});
+  }
+
   /** Fills the first empty asset field. */
   async pickAsset(name: string): Promise<void> {
     await this.page
       .getByRole('button', {name: 'Choose an asset'})
       .first()
       .click();
-    await this.getField('Name or ticker').fill(name);
-    await this.getText('Results').waitFor();
+    await this.searchAssets(name);
     await this.page.getByRole('button', {name}).first().click();
   }
 

@@ -56,11 +56,12 @@ export function emulateTextSizing(page: Page, fontScale: number) {
     }, fontScale);
 }
 
-/** Shortens the app and its sheets by `height`, as `KeyboardAvoidingView` does, above a grey area. */
+/** A grey area covers the tab bar, and pages and sheets end above it, as with `KeyboardAvoidingView`. */
 export async function emulateKeyboard(page: Page, height: number) {
   await page.addStyleTag({
     content: `
       html {background: #d1d3d9}
+      [role="tablist"] {display: none}
       body {height: calc(100% - ${height}px); contain: strict}`,
   });
   await page.locator('input:focus').scrollIntoViewIfNeeded();

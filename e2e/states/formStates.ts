@@ -16,7 +16,7 @@ import {defineStates, fillField, openTab} from './screenState';
 const OPEN_PICKER = /Choose an asset/;
 const RECENT_SYMBOLS = ['AAPL', 'BTC-USD'];
 
-function searchAssets(text: string) {
+function typeQuery(text: string) {
   return [OPEN_PICKER, fillField('Name or ticker', text)];
 }
 
@@ -118,16 +118,16 @@ export const FORM_STATES = {
       popular: {},
       recent: {recentSymbols: RECENT_SYMBOLS},
       results: {
-        steps: searchAssets('co'),
+        steps: [OPEN_PICKER, app => app.searchAssets('co')],
         isKeyboardOpen: true,
         text: 'Results',
       },
       searching: {
         network: 'timeout',
-        steps: searchAssets('apple'),
+        steps: typeQuery('apple'),
         text: 'Searching',
       },
-      'no-match': {steps: searchAssets('zzzz'), text: 'No matches'},
+      'no-match': {steps: typeQuery('zzzz'), text: 'No matches'},
       error: {network: 'serverError', text: 'Search isn’t working'},
       offline: {
         network: 'offline',
@@ -137,7 +137,7 @@ export const FORM_STATES = {
       'offline-search': {
         network: 'offline',
         recentSymbols: RECENT_SYMBOLS,
-        steps: searchAssets('bit'),
+        steps: typeQuery('bit'),
         text: 'Results',
       },
       'offline-empty': {network: 'offline', text: 'Needs connection'},

@@ -1,10 +1,5 @@
 import {DARK, SPANISH} from './sampleData';
-import {
-  defineStates,
-  fillField,
-  openTab,
-  waitForSheetToClose,
-} from './screenState';
+import {defineStates, openTab, waitForSheetToClose} from './screenState';
 
 const OPEN_SETTINGS = openTab('Settings');
 const OPEN_PAYWALL = 'DCA, needs Pro';
