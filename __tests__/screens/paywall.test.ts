@@ -1,0 +1,194 @@
+import {screen} from '@testing-library/react-native';
+import {launchApp, restartApp, setAppState} from '../support/app';
+import {
+  buyPro,
+  openResult,
+  saveScenarios,
+  selectSearchResult,
+  setBillingOutcome,
+} from '../support/flows';
+import {
+  dispatchEvent,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../support/interactions';
+import {
+  getButton,
+  listAlerts,
+  listRowTexts,
+  queryButton,
+} from '../support/queries';
+
+const BUY = 'Buy for $4.99';
+const PENDING = 'Payment pending. Pro unlocks as soon as it goes through.';
+const UNREACHABLE =
+  'Can’t reach the store. Check your connection and try again.';
+
+let services;
+
+const openPaywall = () => selectOption('DCA, needs Pro');
+const createPendingPromise = () => new Promise(() => {});
+
+beforeEach(async () => {
+  services = await launchApp();
+});
+
+describe('the price', () => {
+  test('must load before a purchase can start', async () => {
+    jest
+      .spyOn(services.billing, 'getPrice')
+      .mockImplementation(createPendingPromise);
+
+    await openPaywall();
+
+    expect(getButton('Getting the price…')).toBeDisabled();
+  });
+
+  test('loads with Retry after the store was unreachable', async () => {
+    await setBillingOutcome(services, 'unreachable');
+    await openPaywall();
+    expect(listAlerts()).toEqual([UNREACHABLE]);
+
+    await setBillingOutcome(services, 'success');
+    await pressButton('Retry');
+    expect(getButton(BUY)).toBeEnabled();
+  });
+});
+
+describe('a purchase', () => {
+  beforeEach(openPaywall);
+
+  test('that succeeds is confirmed', async () => {
+    await pressButton(BUY);
+
+    expect(listAlerts()).toEqual(['Welcome to Pro']);
+  });
+
+  test('in progress disables Buy and Restore', async () => {
+    jest
+      .spyOn(services.billing, 'buy')
+      .mockImplementation(createPendingPromise);
+
+    await pressButton(BUY);
+
+    expect(getButton(BUY)).toBeDisabled();
+    expect(getButton('Restore')).toBeDisabled();
+  });
+
+  test.each([
+    ['cancelled', 'Purchase cancelled. You weren’t charged.'],
+    ['failed', 'The purchase didn’t go through. Try again.'],
+    ['unreachable', UNREACHABLE],
+    ['pending', PENDING],
+  ])(
+    'with the outcome "%s" says so and leaves DCA locked',
+    async (outcome, expected) => {
+      await setBillingOutcome(services, outcome);
+
+      await pressButton(BUY);
+
+      expect(listAlerts()).toEqual([expected]);
+      await pressButton('Close');
+      expect(
+        screen.getByRole('radio', {name: 'DCA, needs Pro'}),
+      ).not.toBeChecked();
+    },
+  );
+});
+
+describe('a pending payment', () => {
+  beforeEach(async () => {
+    await setBillingOutcome(services, 'pending');
+    await openPaywall();
+    await pressButton(BUY);
+  });
+
+  test('cannot be paid twice', () => {
+    expect(getButton(BUY)).toBeDisabled();
+  });
+
+  test('unlocks Pro when it settles with the Paywall open', async () => {
+    await setBillingOutcome(services, 'success');
+
+    expect(listAlerts()).toEqual(['Welcome to Pro']);
+  });
+
+  test('unlocks Pro at the next foreground when it settles in the background', async () => {
+    // A suspended app gets no notification from the store.
+    jest.spyOn(services.billing, 'subscribe').mockReturnValue(jest.fn());
+    await restartApp(services);
+    await openTab('Settings');
+    await setAppState('background');
+    await setBillingOutcome(services, 'success');
+    expect(screen.getByText('Payment pending')).toBeOnTheScreen();
+
+    await setAppState('active');
+    expect(screen.getByText('Hindworth Pro')).toBeOnTheScreen();
+  });
+});
+
+test('Restore says when there is nothing to restore', async () => {
+  await openPaywall();
+
+  await pressButton('Restore');
+
+  expect(listAlerts()).toEqual([
+    'No Pro purchase was found for this store account.',
+  ]);
+});
+
+test('the offer is withdrawn when the store reports an earlier purchase', async () => {
+  await openPaywall();
+
+  await dispatchEvent(services.billing.grantPurchase);
+
+  expect(listAlerts()).toEqual(['You have Pro']);
+  expect(queryButton(BUY)).toBeNull();
+});
+
+describe('after a purchase', () => {
+  test.each(['Continue', 'Close'])(
+    '%s resumes the switch to DCA',
+    async buttonName => {
+      await openPaywall();
+      await pressButton(BUY);
+
+      await pressButton(buttonName);
+
+      expect(screen.getByRole('radio', {name: 'DCA'})).toBeChecked();
+    },
+  );
+
+  test('adding a third asset resumes', async () => {
+    await openTab('Compare');
+    await pressButton(/Add asset/);
+
+    await buyPro();
+    await selectSearchResult('KO');
+
+    expect(listRowTexts('Asset 3')).toContain('The Coca-Cola Company');
+  });
+
+  test('the eleventh save resumes', async () => {
+    await saveScenarios(services, 10);
+    await openResult(services);
+    await pressButton('Save');
+
+    await buyPro();
+
+    expect(getButton('Saved')).toBeOnTheScreen();
+  });
+
+  test('an action whose Paywall was closed earlier does not resume', async () => {
+    await openPaywall();
+    await pressButton('Close');
+    await openTab('Settings');
+    await pressButton('See Pro');
+
+    await buyPro();
+
+    await openTab('Calculate');
+    expect(screen.getByRole('radio', {name: 'Lump Sum'})).toBeChecked();
+  });
+});
