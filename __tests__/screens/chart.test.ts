@@ -9,7 +9,7 @@ import {
 } from '../support/interactions';
 import {normalizeSpaces, queryCurrentValue} from '../support/queries';
 
-const getChart = () => screen.getByRole('slider');
+const getChart = () => screen.getByRole('adjustable');
 const stepChart = actionName => runAccessibilityAction(getChart(), actionName);
 const getSpokenPoint = () =>
   normalizeSpaces(getChart().props['aria-valuetext']);

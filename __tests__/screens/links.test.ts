@@ -275,3 +275,14 @@ test('a DCA link fills the DCA form for a Pro user', async () => {
 
   expect(screen.getByText(DCA_QUESTION)).toBeOnTheScreen();
 });
+
+test('a link closes an open sheet', async () => {
+  const services = await launchApp();
+  await openTab('Settings');
+  await pressButton(/^Hourly rate/);
+
+  await openUrl(services, buildLink(COMPARE_INPUT));
+  await advanceTimers(1000);
+
+  expect(queryButton('Save rate')).toBeNull();
+});

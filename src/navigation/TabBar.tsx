@@ -1,6 +1,6 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {Icon} from '@components/atoms/Icon';
 import {Touchable} from '@components/atoms/Touchable';
 import {Typography} from '@components/atoms/Typography';
@@ -29,7 +29,7 @@ export function TabBar({
   return (
     <ThemeContext value={brandTheme}>
       <View
-        role="tablist"
+        accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
         style={[
           styles.bar,
           {paddingBottom: Math.max(insets.bottom, spacing.sm)},

@@ -118,6 +118,7 @@ export function useScenarioForm(initialKind: ScenarioKind): ScenarioForm {
       setValue('assets', slots);
     });
     const otherAssets = assets.filter(asset => asset !== values.assets[index]);
+    Keyboard.dismiss();
     navigation.navigate('AssetPicker', {
       excludedSymbols: otherAssets.map(asset => asset.symbol),
     });

@@ -1,5 +1,6 @@
 import {useRuntime} from '@context/RuntimeContext';
 import type {ParsedShareLink} from '@domain/shareLink';
+import {closeOpenSheets} from '@utils/openSheets';
 import {createOpenFormAction} from '../forms/formNavigation';
 import {useRootNavigation} from '../useRootNavigation';
 import {resolveShareLink} from './resolveShareLink';
@@ -13,6 +14,7 @@ export function useOpenShareLink(): (
   const navigation = useRootNavigation();
   return async (link, signal) => {
     const prefill = await resolveShareLink(runtime, link);
+    await closeOpenSheets();
     if (!signal?.aborted) {
       navigation.dispatch(createOpenFormAction(prefill));
     }

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {useIsOffline, useRuntime} from '@context/RuntimeContext';
 import {isScenarioStale} from '@domain/scenario';
@@ -19,23 +19,24 @@ export function useScenarioRefresh(): ScenarioRefresh {
   const runtime = useRuntime();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
+  // Set in the gesture's own render: the mutation's state arrives too late for RefreshControl.
+  const [isRefreshingAll, setIsRefreshingAll] = useState(false);
   const {
     mutate: refresh,
     data: failedIds = [],
     isPending,
-    variables: scope,
   } = useMutation({
-    mutationFn: (requestedScope: 'stale' | 'all') => {
+    mutationFn: (scope: 'stale' | 'all') => {
       const now = runtime.services.clock.getNow();
       const {scenarios} = runtime.scenarioStore.getState();
       return refreshScenarios(
         runtime,
         scenarios.filter(
-          scenario =>
-            requestedScope === 'all' || isScenarioStale(scenario, now),
+          scenario => scope === 'all' || isScenarioStale(scenario, now),
         ),
       );
     },
+    onSettled: () => setIsRefreshingAll(false),
   });
 
   useEffect(() => {
@@ -54,7 +55,10 @@ export function useScenarioRefresh(): ScenarioRefresh {
   return {
     failedIds,
     isRefreshing: isPending,
-    isRefreshingAll: isPending && scope === 'all',
-    refreshAll: () => refresh('all'),
+    isRefreshingAll,
+    refreshAll: () => {
+      setIsRefreshingAll(true);
+      refresh('all');
+    },
   };
 }

@@ -6,7 +6,7 @@ import {getIndexAtX, type ChartScale} from '@domain/chartGeometry';
 import {describePoint} from '../mappers';
 import type {Scrub} from '../useScrub';
 
-/** The number of screen reader steps from the first date to the last. */
+/** The largest number of screen reader steps from the first date to the last. */
 const STEP_COUNT = 20;
 const STEP_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
@@ -25,8 +25,9 @@ export function ScrubArea({
   children,
 }: ScrubAreaProps): ReactElement {
   const localizer = useLocalizer();
-  const [step, setStep] = useState(STEP_COUNT);
+  const [steppedIndex, setSteppedIndex] = useState(Infinity);
   const {lastIndex} = data;
+  const spokenIndex = Math.min(steppedIndex, lastIndex);
 
   const moveCursor = ({x}: {x: number}): void => {
     'worklet';
@@ -44,31 +45,30 @@ export function ScrubArea({
     },
   });
 
-  function getStepIndex(stepNumber: number): number {
-    return Math.round((stepNumber / STEP_COUNT) * lastIndex);
-  }
-
-  function describeStep(stepNumber: number): string {
-    return describePoint(data, getStepIndex(stepNumber), lineNames, localizer);
+  function describeIndex(index: number): string {
+    return describePoint(data, index, lineNames, localizer);
   }
 
   function handleStep({nativeEvent}: AccessibilityActionEvent): void {
-    const change = nativeEvent.actionName === 'increment' ? 1 : -1;
-    const nextStep = Math.min(Math.max(step + change, 0), STEP_COUNT);
-    setStep(nextStep);
-    activeIndex.set(getStepIndex(nextStep));
+    const stepSize = Math.ceil(lastIndex / STEP_COUNT);
+    const change =
+      nativeEvent.actionName === 'increment' ? stepSize : -stepSize;
+    const index = Math.min(Math.max(spokenIndex + change, 0), lastIndex);
+    setSteppedIndex(index);
+    activeIndex.set(index);
   }
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // `role="slider"` does not make a view adjustable on iOS.
+        accessibilityRole="adjustable"
         aria-label={localizer.t('chart.summary', {
-          first: describeStep(0),
-          last: describeStep(STEP_COUNT),
+          first: describeIndex(0),
+          last: describeIndex(lastIndex),
         })}
-        aria-valuetext={describeStep(step)}
+        aria-valuetext={describeIndex(spokenIndex)}
         accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={handleStep}
         style={{height: scale.height}}>
