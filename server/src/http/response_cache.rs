@@ -23,10 +23,14 @@ use flate2::{
 use headers::{CacheControl, ETag, HeaderMapExt, IfNoneMatch};
 use moka::{Expiry, future::Cache};
 use serde::Serialize;
+use tokio::sync::Semaphore;
 
 const CAPACITY_BYTES: u64 = 64 * 1024 * 1024;
 /// An estimate for the key and the bookkeeping, so that small bodies are bounded too.
 const ENTRY_OVERHEAD_BYTES: usize = 1024;
+
+/// Bounds the threads and buffers that a burst of cache misses can take.
+static ENCODING_PERMITS: Semaphore = Semaphore::const_new(4);
 
 pub type ResponseCache<Key> = Cache<Key, Arc<CachedResponse>>;
 
@@ -63,6 +67,7 @@ impl CachedResponse {
     /// Runs on the blocking pool, because compressing a long history takes milliseconds.
     pub async fn encode_json(body: impl Serialize + Send + 'static, ttl: Duration) -> Self {
         let expires_at = Instant::now() + ttl;
+        let _permit = ENCODING_PERMITS.acquire().await.expect("the semaphore is never closed");
         tokio::task::spawn_blocking(move || {
             let json = serde_json::to_vec(&body).expect("a response body should serialize");
             Self {
