@@ -52,7 +52,7 @@ export const RESULT_STATES = {
       'dca-scrubbing': {
         question: DCA,
         steps: ['Calculate', scrubChart],
-        text: 'Invested',
+        text: 'Jan 2016',
       },
       'one-year': {steps: ['Calculate', /^1Y/], text: 'Max'},
       'log-scale': {
