@@ -12,8 +12,6 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     ['module-resolver', {alias, cwd: __dirname}],
-    // zod uses `export * as`.
-    '@babel/plugin-transform-export-namespace-from',
     // Must be the last plugin.
     'react-native-worklets/plugin',
   ],
