@@ -47,6 +47,11 @@ CREATE TABLE price_histories (
     dividend_amounts float8[] NOT NULL
         CHECK (cardinality(dividend_amounts) = cardinality(dividend_dates))
 );
+-- Compressing these arrays takes about six times as long as writing them, to save a third.
+ALTER TABLE price_histories
+    ALTER dates SET STORAGE EXTERNAL,
+    ALTER closes SET STORAGE EXTERNAL,
+    ALTER adj_closes SET STORAGE EXTERNAL;
 
 CREATE TABLE exchange_rates (
     currency text PRIMARY KEY,
