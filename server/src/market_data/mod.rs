@@ -38,6 +38,14 @@ impl MarketDataError {
     fn is_not_found(&self) -> bool {
         matches!(self, Self::Provider(ProviderError::NotFound))
     }
+
+    fn is_persistent(&self) -> bool {
+        matches!(
+            self,
+            Self::InvalidHistory(_)
+                | Self::Provider(ProviderError::InvalidResponse(_) | ProviderError::Unauthorized)
+        )
+    }
 }
 
 impl From<sqlx::Error> for MarketDataError {

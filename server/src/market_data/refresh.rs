@@ -5,7 +5,7 @@ use std::{sync::Arc, time::Duration};
 use moka::{Expiry, future::Cache};
 use tokio::time::{Instant, timeout_at};
 
-use super::{MarketData, MarketDataError, Result};
+use super::{MarketData, Result};
 use crate::{
     domain::{
         currency::Currency,
@@ -17,8 +17,8 @@ use crate::{
 const MAX_OUTCOME_COUNT: u64 = 50_000;
 /// Absorbs a burst of requests, and still lets a user's Retry reach the provider.
 const DEFAULT_OUTCOME_TTL: Duration = Duration::from_secs(2);
-/// An invalid history costs a full download, and is rarely corrected within seconds.
-const INVALID_HISTORY_TTL: Duration = Duration::from_secs(60);
+/// Invalid data or a rejected key is rarely corrected within seconds, and each retry uses quota.
+const PERSISTENT_ERROR_TTL: Duration = Duration::from_secs(60);
 
 /// Provider data that is downloaded and stored as a unit.
 #[derive(Clone, PartialEq, Eq, Hash)]
@@ -43,11 +43,15 @@ impl Expiry<Resource, Result<()>> for OutcomeExpiry {
         outcome: &Result<()>,
         _: std::time::Instant,
     ) -> Option<Duration> {
-        Some(match outcome {
-            Err(error) if error.is_not_found() => self.price_ttl,
-            Err(MarketDataError::InvalidHistory(_)) => self.price_ttl.min(INVALID_HISTORY_TTL),
-            _ => self.price_ttl.min(DEFAULT_OUTCOME_TTL),
-        })
+        Some(compute_outcome_ttl(outcome, self.price_ttl))
+    }
+}
+
+fn compute_outcome_ttl(outcome: &Result<()>, price_ttl: Duration) -> Duration {
+    match outcome {
+        Err(error) if error.is_not_found() => price_ttl,
+        Err(error) if error.is_persistent() => price_ttl.min(PERSISTENT_ERROR_TTL),
+        _ => price_ttl.min(DEFAULT_OUTCOME_TTL),
     }
 }
 
@@ -86,5 +90,29 @@ impl MarketData {
             Resource::ExchangeRate(currency) => ("fx", self.download_rate(currency).await),
         };
         outcome.inspect_err(|error| tracing::warn!(kind, %error, "refresh failed"))
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::domain::history::HistoryError;
+
+    #[test]
+    fn error_ttl_depends_on_the_kind_of_error() {
+        for (error, expected_seconds) in [
+            (ProviderError::NotFound.into(), 3600),
+            (HistoryError::Empty.into(), 60),
+            (ProviderError::InvalidResponse("malformed price row").into(), 60),
+            (ProviderError::Unauthorized.into(), 60),
+            (ProviderError::ErrorResponse(500).into(), 2),
+            (ProviderError::Timeout.into(), 2),
+        ] {
+            let outcome = Err(error);
+
+            let ttl = compute_outcome_ttl(&outcome, Duration::from_hours(1));
+
+            assert_eq!(ttl.as_secs(), expected_seconds, "{outcome:?}");
+        }
     }
 }
