@@ -5,7 +5,7 @@ use serde::Deserialize;
 
 use super::{
     ProviderError, TiingoClient,
-    response::{deserialize_date, parse_json},
+    response::{CalendarDate, parse_json},
 };
 use crate::domain::{
     asset::{AssetType, Listing},
@@ -35,8 +35,7 @@ struct PairPrices {
 
 #[derive(Deserialize)]
 struct PriceBar {
-    #[serde(deserialize_with = "deserialize_date")]
-    date: NaiveDate,
+    date: CalendarDate,
     close: Option<f64>,
     volume: Option<f64>,
 }
@@ -44,7 +43,7 @@ struct PriceBar {
 impl From<PriceBar> for RawBar {
     fn from(bar: PriceBar) -> Self {
         Self {
-            date: bar.date,
+            date: bar.date.0,
             close: bar.close,
             adj_close: None,
             volume: bar.volume,

@@ -1,11 +1,10 @@
 //! End-of-day prices of stocks and ETFs.
 
-use chrono::NaiveDate;
 use serde::Deserialize;
 
 use super::{
     ProviderError, TiingoClient,
-    response::{deserialize_date, parse_json},
+    response::{CalendarDate, parse_json},
 };
 use crate::domain::{
     asset::AssetName,
@@ -27,15 +26,14 @@ pub struct EquityMetadata {
 struct MetadataBody {
     ticker: Symbol,
     name: Option<String>,
-    start_date: Option<NaiveDate>,
-    end_date: Option<NaiveDate>,
+    start_date: Option<CalendarDate>,
+    end_date: Option<CalendarDate>,
 }
 
 #[derive(Deserialize)]
 #[serde(rename_all = "camelCase")]
 struct PriceRow {
-    #[serde(deserialize_with = "deserialize_date")]
-    date: NaiveDate,
+    date: CalendarDate,
     close: Option<f64>,
     adj_close: Option<f64>,
     volume: Option<f64>,
@@ -46,7 +44,7 @@ struct PriceRow {
 impl From<PriceRow> for RawBar {
     fn from(row: PriceRow) -> Self {
         Self {
-            date: row.date,
+            date: row.date.0,
             close: row.close,
             adj_close: row.adj_close,
             volume: row.volume,
@@ -71,7 +69,7 @@ impl TiingoClient {
             metadata.start_date.zip(metadata.end_date).ok_or(ProviderError::NotFound)?;
         Ok(EquityMetadata {
             name: metadata.name.and_then(|name| AssetName::new(metadata.ticker, &name)),
-            date_range: start_date..=end_date,
+            date_range: start_date.0..=end_date.0,
         })
     }
 

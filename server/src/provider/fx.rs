@@ -31,7 +31,7 @@ impl TiingoClient {
         quotes
             .iter()
             .find_map(convert_to_usd_rate)
-            .ok_or(ProviderError::InvalidResponse("the quote has no mid price"))
+            .ok_or(ProviderError::InvalidResponse("the quote has no midPrice or quoteTimestamp"))
     }
 
     async fn fetch_quotes(&self, tickers: &str) -> Result<Vec<Quote>, ProviderError> {

@@ -3,10 +3,7 @@
 use bytes::Bytes;
 use chrono::NaiveDate;
 use reqwest::{Response, StatusCode};
-use serde::{
-    Deserialize, Deserializer,
-    de::{DeserializeOwned, Error},
-};
+use serde::{Deserialize, de::DeserializeOwned};
 
 use super::ProviderError;
 
@@ -48,10 +45,15 @@ pub(super) fn parse_json<T: DeserializeOwned>(body: &[u8]) -> Result<T, Provider
     serde_json::from_slice(body).map_err(|_| ProviderError::InvalidResponse("unexpected JSON"))
 }
 
-/// Reads the calendar date that starts a date or timestamp, with no time zone conversion.
-pub(super) fn deserialize_date<'de, D: Deserializer<'de>>(
-    deserializer: D,
-) -> Result<NaiveDate, D::Error> {
-    let text = <&str>::deserialize(deserializer)?;
-    text.get(..10).unwrap_or(text).parse().map_err(D::Error::custom)
+/// The calendar date that starts a date or timestamp, with no time zone conversion.
+#[derive(Deserialize)]
+#[serde(try_from = "&str")]
+pub(super) struct CalendarDate(pub NaiveDate);
+
+impl TryFrom<&str> for CalendarDate {
+    type Error = chrono::ParseError;
+
+    fn try_from(text: &str) -> Result<Self, chrono::ParseError> {
+        text.get(..10).unwrap_or(text).parse().map(Self)
+    }
 }

@@ -43,7 +43,9 @@ impl TiingoClient {
 fn read_rows(archive: &[u8]) -> Result<Vec<TickerRow>, ProviderError> {
     let mut archive = ZipArchive::new(Cursor::new(archive)).map_err(|_| INVALID_LIST)?;
     let file = archive.by_name("supported_tickers.csv").map_err(|_| INVALID_LIST)?;
-    csv::Reader::from_reader(file).deserialize().collect::<Result<_, _>>().map_err(|_| INVALID_LIST)
+    // The file has no quoting, so a quotation mark in a ticker must not start a quoted field.
+    let mut reader = csv::ReaderBuilder::new().quoting(false).from_reader(file);
+    reader.deserialize().collect::<Result<_, _>>().map_err(|_| INVALID_LIST)
 }
 
 fn select_listings(mut rows: Vec<TickerRow>) -> Result<Vec<Listing>, ProviderError> {
