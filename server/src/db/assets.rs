@@ -43,6 +43,8 @@ pub async fn search_entries(
     let mut curated_prefix_matches = curated::find_symbols(|label| label.matches_prefix(terms));
     curated_prefix_matches.truncate(MAX_CURATED_PREFIX_MATCH_COUNT);
     let word_prefixes: Vec<String> = terms.words().iter().map(|word| format!("{word}:*")).collect();
+    // The second alternative matches a compound name that is typed as separate words: "door dash".
+    let name_query = format!("({}) | {}:*", word_prefixes.join(" & "), terms.key());
 
     // `~` sorts after every letter and digit, so BETWEEN is a prefix match that uses the index.
     let symbols = sqlx::query_scalar!(
@@ -57,15 +59,17 @@ pub async fn search_entries(
                symbol_key = $3 DESC,
                is_exchange_listed DESC,
                is_active DESC,
+               asset_type, -- A company precedes the funds that it issues.
                starts_with(lower(name), $5) DESC NULLS LAST,
-               asset_type,
-               length(symbol),
+               length(symbol) > 4, -- Warrants, units and preferred shares.
+               symbol LIKE '____F', -- Foreign shares, which trade less than their ADRs.
+               start_date, -- The provider has no popularity measure, and age approximates one.
                symbol
            LIMIT $6"#,
         curated_exact_matches as _,
         curated_prefix_matches as _,
         terms.key(),
-        word_prefixes.join(" & "),
+        name_query,
         terms.words().first(),
         MAX_RESULT_COUNT,
     )
@@ -78,8 +82,8 @@ pub async fn search_entries(
 #[derive(PartialEq)]
 pub enum NameScope {
     AnyListing,
-    /// For a delisted company's name, which must not label the current holder of its ticker.
-    DelistedOnly,
+    /// For a delisted company's name, which must not label a later holder of its ticker.
+    UnnamedDelisted,
 }
 
 pub async fn update_names(
@@ -97,7 +101,8 @@ pub async fn update_names(
              SELECT symbol, incoming.name, incoming.words
              FROM unnest($1::text[], $2::text[], $3::text[]) AS incoming (symbol, name, words)
              JOIN assets USING (symbol)
-             WHERE assets.name IS DISTINCT FROM incoming.name AND ($4 OR NOT is_active)
+             WHERE assets.name IS DISTINCT FROM incoming.name
+                 AND ($4 OR (NOT is_active AND assets.name IS NULL))
              ORDER BY symbol
              FOR UPDATE OF assets
          )

@@ -2,6 +2,7 @@
 
 use sqlx::{PgConnection, PgPool};
 
+use super::provider_searches;
 use crate::domain::{asset::Listing, symbol::Market};
 
 pub async fn is_synced(pool: &PgPool, market: Market) -> sqlx::Result<bool> {
@@ -35,7 +36,7 @@ pub async fn replace_listings(
     .execute(&mut *transaction)
     .await?;
     delete_unlisted_assets(&mut transaction, market, listings).await?;
-    upsert_listings(&mut transaction, market, listings).await?;
+    let changed_count = upsert_listings(&mut transaction, market, listings).await?;
     // A history that ends before its listing starts belongs to the ticker's previous holder.
     sqlx::query!(
         "DELETE FROM price_histories USING assets
@@ -44,6 +45,10 @@ pub async fn replace_listings(
     )
     .execute(&mut *transaction)
     .await?;
+    // Earlier searches could not name a listing that was not in the catalogue.
+    if changed_count > 0 {
+        provider_searches::delete_all(&mut transaction).await?;
+    }
     transaction.commit().await
 }
 
@@ -68,12 +73,13 @@ async fn delete_unlisted_assets(
     Ok(())
 }
 
-/// A later start date can mean a new holder of the ticker, so it clears the name.
+/// Returns the number of new or changed listings. A later start date can mean a new holder of the
+/// ticker, so it clears the name.
 async fn upsert_listings(
     connection: &mut PgConnection,
     market: Market,
     listings: &[Listing],
-) -> sqlx::Result<()> {
+) -> sqlx::Result<u64> {
     let symbols: Vec<_> = listings.iter().map(|listing| listing.symbol.as_str()).collect();
     let asset_types: Vec<_> = listings.iter().map(|listing| listing.asset_type).collect();
     let start_dates: Vec<_> = listings.iter().map(|listing| listing.start_date).collect();
@@ -102,6 +108,6 @@ async fn upsert_listings(
         &exchange_flags,
     )
     .execute(connection)
-    .await?;
-    Ok(())
+    .await
+    .map(|result| result.rows_affected())
 }

@@ -1,6 +1,6 @@
 //! Queries whose provider results are already in the catalogue.
 
-use sqlx::PgPool;
+use sqlx::{PgConnection, PgPool};
 
 /// The privacy policy states an upper bound for this period.
 const RETENTION_DAYS: i32 = 7;
@@ -28,5 +28,10 @@ pub async fn delete_expired(pool: &PgPool) -> sqlx::Result<()> {
     )
     .execute(pool)
     .await?;
+    Ok(())
+}
+
+pub(super) async fn delete_all(connection: &mut PgConnection) -> sqlx::Result<()> {
+    sqlx::query!("DELETE FROM provider_searches").execute(connection).await?;
     Ok(())
 }

@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use super::{curated, symbol::Symbol};
 
 /// Lower case, without full stops.
-const LEGAL_SUFFIXES: &[&str] = &[
+pub(super) const LEGAL_SUFFIXES: &[&str] = &[
     "ag",
     "co",
     "company",

@@ -1,9 +1,16 @@
 use deunicode::deunicode;
 use serde::Deserialize;
 
+use super::asset::LEGAL_SUFFIXES;
+
 const MAX_QUERY_LENGTH: usize = 100;
 /// Words that people add to a name, as in "tesla stock".
-const GENERIC_WORDS: &[&str] = &["acciones", "price", "shares", "stock", "stocks"];
+const GENERIC_WORDS: &[&str] =
+    &["acciones", "crypto", "fund", "index", "price", "shares", "stock", "stocks"];
+/// Ignored only when a query has no match, because they can be significant: "bitcoin etf".
+const STOP_WORDS: &[&str] = &["and", "coin", "de", "del", "etf", "of", "precio", "the", "token"];
+/// Below this length, a word is more likely to be a ticker than a plural or a misspelling.
+const MIN_INEXACT_MATCH_LENGTH: usize = 5;
 
 /// Trimmed search text of bounded length, without control characters or a generic last word.
 #[derive(Debug, Default, Deserialize)]
@@ -71,5 +78,31 @@ impl SearchTerms {
                 .words
                 .iter()
                 .all(|prefix| self.words.iter().any(|word| word.starts_with(prefix)))
+    }
+
+    /// Whether `query` is within one insertion, deletion, substitution or transposition.
+    pub fn matches_misspelling(&self, query: &Self) -> bool {
+        self.key.len().min(query.key.len()) >= MIN_INEXACT_MATCH_LENGTH
+            && strsim::osa_distance(&self.key, &query.key) <= 1
+    }
+
+    /// Removes the words that do not identify an asset, and a plural or possessive `s`.
+    pub fn extract_stems(&self) -> Self {
+        let ignored_words = [GENERIC_WORDS, STOP_WORDS, LEGAL_SUFFIXES].concat();
+        let words: Vec<String> = self
+            .words
+            .iter()
+            .filter(|word| !ignored_words.contains(&word.as_str()))
+            .map(|word| match word.strip_suffix('s') {
+                Some(stem) if word.len() >= MIN_INEXACT_MATCH_LENGTH => stem.to_owned(),
+                _ => word.clone(),
+            })
+            .collect();
+        Self { key: words.concat(), words }
+    }
+
+    /// Returns an empty string when there are no words.
+    pub fn find_longest_word(&self) -> &str {
+        self.words.iter().max_by_key(|word| word.len()).map_or("", String::as_str)
     }
 }

@@ -128,3 +128,25 @@ fn accepts_gzip(request_headers: &HeaderMap) -> bool {
         name.trim() == "gzip" && weight.trim().trim_start_matches("q=").parse() != Ok(0.0)
     })
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[tokio::test]
+    async fn cache_holds_at_most_64_mib() {
+        let cache = build_cache();
+        let one_mib_response = Arc::new(CachedResponse {
+            gzip_body: vec![0; 1024 * 1024].into(),
+            etag: compute_etag(b""),
+            expires_at: Instant::now() + Duration::from_hours(1),
+        });
+
+        for key in 0..100 {
+            cache.insert(key, Arc::clone(&one_mib_response)).await;
+        }
+        cache.run_pending_tasks().await;
+
+        assert_eq!(cache.entry_count(), 63);
+    }
+}

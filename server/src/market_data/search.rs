@@ -48,22 +48,48 @@ impl MarketData {
         Ok(entries.into_iter().map(Asset::from).collect())
     }
 
+    /// Tries the query as typed, then its stems, then misspellings of the curated names.
     async fn find_matches(
         self: &Arc<Self>,
         query: &SearchQuery,
         deadline: Instant,
     ) -> Result<Vec<CatalogueEntry>> {
         let terms = SearchTerms::new(query.as_str());
+        let literal_matches = self.search_catalogue(&terms, query.as_str(), deadline).await;
+        if has_entries(&literal_matches) {
+            return literal_matches;
+        }
+        // The provider matches substrings, so only a single word avoids a name's punctuation.
+        let stems = terms.extract_stems();
+        let stem_matches = self.search_catalogue(&stems, stems.find_longest_word(), deadline).await;
+        if has_entries(&stem_matches) {
+            return stem_matches;
+        }
+        let symbols = curated::find_symbols(|label| label.matches_misspelling(&terms));
+        let entries = db::assets::find_by_symbols(&self.pool, &symbols).await?;
+        if entries.is_empty() {
+            literal_matches.and(stem_matches)?;
+        }
+        Ok(entries)
+    }
+
+    /// Matches `terms`, after storing the names that the provider finds for `provider_query`.
+    async fn search_catalogue(
+        self: &Arc<Self>,
+        terms: &SearchTerms,
+        provider_query: &str,
+        deadline: Instant,
+    ) -> Result<Vec<CatalogueEntry>> {
         if terms.words().is_empty() {
             return Ok(Vec::new());
         }
-        let entries = db::assets::search_entries(&self.pool, &terms).await?;
+        let entries = db::assets::search_entries(&self.pool, terms).await?;
         // The provider finds `BF-B` but not `$bf.b`, so a symbol is sent in its own spelling.
         let provider_query = entries
             .iter()
             .map(|entry| entry.symbol.as_str())
             .find(|symbol| SearchTerms::new(symbol).key() == terms.key())
-            .unwrap_or(query.as_str())
+            .unwrap_or(provider_query)
             .to_lowercase();
         if db::provider_searches::contains_query(&self.pool, &provider_query).await? {
             return Ok(entries);
@@ -78,7 +104,7 @@ impl MarketData {
                 return Ok(entries);
             }
         }
-        Ok(db::assets::search_entries(&self.pool, &terms).await?)
+        Ok(db::assets::search_entries(&self.pool, terms).await?)
     }
 
     /// Downloads each crypto history that was never stored, since nothing else tells its first
@@ -110,8 +136,12 @@ impl MarketData {
 
     pub(super) async fn download_names(&self, query: &str) -> Result<()> {
         let names = self.provider.search_names(query).await?;
-        db::assets::update_names(&self.pool, &names.delisted, NameScope::DelistedOnly).await?;
+        db::assets::update_names(&self.pool, &names.delisted, NameScope::UnnamedDelisted).await?;
         db::assets::update_names(&self.pool, &names.active, NameScope::AnyListing).await?;
         Ok(db::provider_searches::insert_query(&self.pool, query).await?)
     }
+}
+
+fn has_entries(matches: &Result<Vec<CatalogueEntry>>) -> bool {
+    matches.as_ref().is_ok_and(|entries| !entries.is_empty())
 }

@@ -23,7 +23,7 @@ async fn missing_ticker_list_is_a_provider_error_and_not_an_unknown_symbol(pool:
     let client = start_server(&pool, &provider).await;
 
     assert_error(client.get("/assets?q=acme").await, 502, "provider_error").await;
-    assert_error(client.get("/prices?symbol=ACME").await, 502, "provider_error").await;
+    assert_error(client.get(PRICES_PATH).await, 502, "provider_error").await;
 }
 
 #[sqlx::test]
@@ -84,7 +84,7 @@ async fn new_holder_does_not_inherit_the_name_or_history(pool: PgPool) {
     wait_until(async || client.search_assets("ACME").await[0]["type"] == "etf").await;
 
     assert_eq!(client.search_assets("ACME").await[0]["name"], "ACME");
-    assert_eq!(client.get("/prices?symbol=ACME").await.status(), 502);
+    assert_eq!(client.get(PRICES_PATH).await.status(), 502);
 }
 
 #[sqlx::test]
@@ -97,4 +97,38 @@ async fn unlisted_ticker_is_removed_unless_its_history_is_stored(pool: PgPool) {
     let client = start_server(&pool, &provider).await;
 
     wait_until(async || client.search_symbols("acm").await == ["ACME", "ACMG"]).await;
+}
+
+#[sqlx::test]
+async fn new_listing_matches_a_query_that_had_no_match_before(pool: PgPool) {
+    let provider = MockProvider::start().await;
+    provider.set_searchable_names(&[("ZA", "Anvil Makers Inc")]).await;
+    assert!(start_server(&pool, &provider).await.search_symbols("anvil").await.is_empty());
+    provider.set_active_tickers(&["ACME", "ZA"]).await;
+
+    let client = start_server_with_zero_ttl(&pool, &provider).await;
+
+    wait_until(async || client.search_symbols("anvil").await == ["ZA"]).await;
+}
+
+#[sqlx::test]
+async fn quotation_mark_in_a_ticker_does_not_reject_the_list(pool: PgPool) {
+    let provider = MockProvider::start().await;
+    provider.set_active_tickers(&["\"ZA", "ZB"]).await;
+
+    let client = start_server(&pool, &provider).await;
+
+    assert_eq!(client.search_symbols("z").await, ["ZB"]);
+}
+
+#[sqlx::test]
+async fn different_provider_url_discards_the_stored_histories(pool: PgPool) {
+    let first_provider = MockProvider::start().await;
+    start_server(&pool, &first_provider).await.get_prices("ACME").await;
+    let second_provider = MockProvider::start().await;
+    second_provider.set_history("ACME", &["2020-01-02,70,70,100,0,1"]).await;
+
+    let prices = start_server(&pool, &second_provider).await.get_prices("ACME").await;
+
+    assert_eq!(extract_closes(&prices), [70.0]);
 }

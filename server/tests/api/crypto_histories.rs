@@ -17,7 +17,7 @@ async fn history_longer_than_the_provider_range_limit_has_each_day_once(pool: Pg
 }
 
 #[sqlx::test]
-async fn current_utc_day_is_left_out(pool: PgPool) {
+async fn current_utc_day_is_omitted(pool: PgPool) {
     let provider = MockProvider::start().await;
     let yesterday = get_today().pred_opt().unwrap().to_string();
     provider.set_crypto_history(&yesterday, &get_today().to_string(), 10.0).await;
@@ -31,12 +31,19 @@ async fn current_utc_day_is_left_out(pool: PgPool) {
 #[sqlx::test]
 async fn close_below_one_cent_is_not_rounded(pool: PgPool) {
     let provider = MockProvider::start().await;
-    provider.set_crypto_history("2023-06-01", "2023-06-01", 0.000008).await;
+    let body = r#"[{"ticker": "btcusd", "priceData": [
+        {"date": "2023-06-01T00:00:00+00:00", "close": 8e-06},
+        {"date": "2023-06-02T00:00:00+00:00", "close": 1e-05}
+    ]}]"#;
+    provider.set_text(CRYPTO_PRICES_PATH, 200, body).await;
     let client = start_server(&pool, &provider).await;
 
     let prices = client.get_prices("BTC-USD").await;
 
-    let expected = json!([{"date": "2023-06-01", "close": 0.000008, "adjClose": null}]);
+    let expected = json!([
+        {"date": "2023-06-01", "close": 0.000008, "adjClose": null},
+        {"date": "2023-06-02", "close": 0.00001, "adjClose": null},
+    ]);
     assert_eq!(prices["points"], expected);
 }
 

@@ -73,6 +73,17 @@ async fn invalid_or_additional_field_rejects_the_batch(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn additional_top_level_field_rejects_the_batch(pool: PgPool) {
+    let provider = MockProvider::start().await;
+    let client = start_server(&pool, &provider).await;
+    let body = json!({"events": [build_event("share")], "ticker": "AAPL"});
+
+    let response = client.build_request(Method::POST, "/events").json(&body).send().await.unwrap();
+
+    assert_error(response, 400, "invalid_request").await;
+}
+
+#[sqlx::test]
 async fn batch_holds_at_most_100_events(pool: PgPool) {
     let provider = MockProvider::start().await;
     let client = start_server(&pool, &provider).await;

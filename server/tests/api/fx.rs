@@ -41,7 +41,7 @@ async fn rate_is_units_of_to_for_one_from(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn cross_rate_is_as_old_as_its_older_quote(pool: PgPool) {
+async fn cross_rate_has_the_timestamp_of_its_older_quote(pool: PgPool) {
     let provider = start_provider_with_quotes().await;
     let client = start_server(&pool, &provider).await;
 
@@ -106,7 +106,7 @@ async fn currency_without_a_quote_is_unknown(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn malformed_or_unassigned_code_costs_no_provider_request(pool: PgPool) {
+async fn malformed_or_unassigned_code_sends_no_provider_request(pool: PgPool) {
     let provider = MockProvider::start().await;
     let client = start_server(&pool, &provider).await;
 

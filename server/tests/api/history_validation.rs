@@ -14,7 +14,7 @@ async fn history_shorter_than_the_listed_range_is_a_provider_error(pool: PgPool)
     for rows in [&FIVE_YEAR_ROWS[1..], &FIVE_YEAR_ROWS[..2], &[]] {
         provider.set_response(ACME_PRICES_PATH, build_prices_response(rows)).await;
 
-        assert_error(client.get("/prices?symbol=ACME").await, 502, "provider_error").await;
+        assert_error(client.get(PRICES_PATH).await, 502, "provider_error").await;
     }
 }
 
@@ -55,7 +55,7 @@ async fn one_invalid_row_rejects_the_history(pool: PgPool) {
         let rows = ["2020-01-02,10,10,100,0,1", row, "2020-01-06,12,12,100,0,1"];
         provider.set_history("ACME", &rows).await;
 
-        assert_eq!(client.get("/prices?symbol=ACME").await.status(), 502, "{row}");
+        assert_eq!(client.get(PRICES_PATH).await.status(), 502, "{row}");
     }
 }
 
@@ -65,7 +65,7 @@ async fn future_date_rejects_the_history(pool: PgPool) {
     provider.set_history("ACME", &[ACME_ROWS[0], "2999-01-01,12,12,100,0,1"]).await;
     let client = start_server(&pool, &provider).await;
 
-    assert_error(client.get("/prices?symbol=ACME").await, 502, "provider_error").await;
+    assert_error(client.get(PRICES_PATH).await, 502, "provider_error").await;
 }
 
 #[sqlx::test]
@@ -75,7 +75,7 @@ async fn missing_split_column_rejects_the_history(pool: PgPool) {
     provider.set_text(ACME_PRICES_PATH, 200, body).await;
     let client = start_server(&pool, &provider).await;
 
-    assert_error(client.get("/prices?symbol=ACME").await, 502, "provider_error").await;
+    assert_error(client.get(PRICES_PATH).await, 502, "provider_error").await;
 }
 
 #[sqlx::test]
@@ -89,7 +89,20 @@ async fn columns_are_read_by_header_name(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn unfinished_last_bar_is_left_out(pool: PgPool) {
+async fn timestamps_are_read_as_calendar_dates(pool: PgPool) {
+    let provider = MockProvider::start().await;
+    let timestamp = "2020-01-02T00:00:00.000Z";
+    provider.set_history("ACME", &[&format!("{timestamp},10,10,100,0,1")]).await;
+    provider.set_listed_range("ACME", timestamp, timestamp).await;
+    let client = start_server(&pool, &provider).await;
+
+    let prices = client.get_prices("ACME").await;
+
+    assert_eq!(extract_field(&prices["points"], "date"), ["2020-01-02"]);
+}
+
+#[sqlx::test]
+async fn unfinished_last_bar_is_omitted(pool: PgPool) {
     let provider = MockProvider::start().await;
     let unfinished_row = format!("{},,,,,", get_today());
     provider.set_history("ACME", &[ACME_ROWS[0], ACME_ROWS[1], &unfinished_row]).await;
@@ -110,7 +123,7 @@ async fn todays_bar_may_be_listed_before_it_is_published(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn only_trailing_zero_volume_rows_are_left_out(pool: PgPool) {
+async fn only_trailing_zero_volume_rows_are_omitted(pool: PgPool) {
     let provider = MockProvider::start().await;
     let rows = [
         "2022-10-26,40,40,0,0,1",
@@ -144,5 +157,5 @@ async fn history_that_joins_two_listings_is_rejected(pool: PgPool) {
     provider.set_history("ACME", &rows).await;
     let client = start_server(&pool, &provider).await;
 
-    assert_error(client.get("/prices?symbol=ACME").await, 502, "provider_error").await;
+    assert_error(client.get(PRICES_PATH).await, 502, "provider_error").await;
 }

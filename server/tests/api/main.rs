@@ -15,5 +15,6 @@ mod prices;
 mod process;
 mod provider_faults;
 mod search;
+mod search_matching;
 mod splits;
 mod support;

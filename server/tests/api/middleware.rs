@@ -9,7 +9,7 @@ use crate::support::*;
 const API_PATH: &str = "/fx?from=USD&to=USD";
 const PREVIEW_ORIGIN: &str = "http://127.0.0.1:5173";
 
-async fn get_status_as(client: &ApiClient, forwarded_for: &str) -> StatusCode {
+async fn get_forwarded_status(client: &ApiClient, forwarded_for: &str) -> StatusCode {
     client.get_with_header(API_PATH, "x-forwarded-for", forwarded_for).await.status()
 }
 
@@ -26,7 +26,7 @@ async fn start_rate_limited_server(
 }
 
 #[sqlx::test]
-async fn client_over_the_rate_limit_is_told_when_to_retry(pool: PgPool) {
+async fn rate_limited_response_has_a_retry_after_header(pool: PgPool) {
     let provider = MockProvider::start().await;
     let client = start_rate_limited_server(&pool, &provider, None).await;
     client.get_json(API_PATH).await;
@@ -42,8 +42,8 @@ async fn forwarding_header_is_ignored_by_default(pool: PgPool) {
     let provider = MockProvider::start().await;
     let client = start_rate_limited_server(&pool, &provider, None).await;
 
-    assert_eq!(get_status_as(&client, "192.0.2.1").await, 200);
-    assert_eq!(get_status_as(&client, "192.0.2.2").await, 429);
+    assert_eq!(get_forwarded_status(&client, "192.0.2.1").await, 200);
+    assert_eq!(get_forwarded_status(&client, "192.0.2.2").await, 429);
 }
 
 #[sqlx::test]
@@ -51,9 +51,9 @@ async fn configured_forwarding_header_identifies_a_client_by_its_last_entry(pool
     let provider = MockProvider::start().await;
     let client = start_rate_limited_server(&pool, &provider, Some("x-forwarded-for")).await;
 
-    assert_eq!(get_status_as(&client, "192.0.2.1").await, 200);
-    assert_eq!(get_status_as(&client, "192.0.2.2").await, 200);
-    assert_eq!(get_status_as(&client, "192.0.2.3, 192.0.2.1").await, 429);
+    assert_eq!(get_forwarded_status(&client, "192.0.2.1").await, 200);
+    assert_eq!(get_forwarded_status(&client, "192.0.2.2").await, 200);
+    assert_eq!(get_forwarded_status(&client, "192.0.2.3, 192.0.2.1").await, 429);
 }
 
 #[sqlx::test]
@@ -61,9 +61,9 @@ async fn ipv6_addresses_in_one_network_are_one_client(pool: PgPool) {
     let provider = MockProvider::start().await;
     let client = start_rate_limited_server(&pool, &provider, Some("x-forwarded-for")).await;
 
-    assert_eq!(get_status_as(&client, "2001:db8:0:1::1").await, 200);
-    assert_eq!(get_status_as(&client, "2001:db8:0:2::1").await, 200);
-    assert_eq!(get_status_as(&client, "2001:db8:0:1::2").await, 429);
+    assert_eq!(get_forwarded_status(&client, "2001:db8:0:1::1").await, 200);
+    assert_eq!(get_forwarded_status(&client, "2001:db8:0:2::1").await, 200);
+    assert_eq!(get_forwarded_status(&client, "2001:db8:0:1::2").await, 429);
 }
 
 #[sqlx::test]
@@ -109,7 +109,7 @@ async fn request_timeout_is_a_json_error(pool: PgPool) {
     let client =
         start_server_with(&pool, &provider, |config| config.request_timeout = timeout).await;
 
-    assert_error(client.get("/prices?symbol=ACME").await, 504, "timeout").await;
+    assert_error(client.get(PRICES_PATH).await, 504, "timeout").await;
 }
 
 #[sqlx::test]

@@ -23,7 +23,7 @@ async fn get_title(client: &ApiClient, query: &str, language: &str) -> String {
 }
 
 #[sqlx::test]
-async fn landing_page_words_each_kind_of_scenario(pool: PgPool) {
+async fn landing_page_title_describes_each_kind_of_scenario(pool: PgPool) {
     let provider = start_provider_with_catalogue(&pool).await;
     let client = start_server(&pool, &provider).await;
 
@@ -113,7 +113,7 @@ async fn landing_page_shows_symbols_while_the_database_is_down(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn invalid_link_gets_a_page_that_says_so(pool: PgPool) {
+async fn invalid_link_renders_an_error_page(pool: PgPool) {
     let provider = MockProvider::start().await;
     let client = start_server(&pool, &provider).await;
 

@@ -4,8 +4,6 @@ use sqlx::PgPool;
 
 use crate::support::*;
 
-const PRICES_PATH: &str = "/prices?symbol=ACME";
-
 #[sqlx::test]
 async fn response_has_the_whole_history_by_default(pool: PgPool) {
     let provider = MockProvider::start().await;

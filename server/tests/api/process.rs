@@ -51,7 +51,7 @@ impl ServerProcess {
         let slow_response = build_prices_response(&rows).set_delay(Duration::from_secs(2));
         provider.set_response(ACME_PRICES_PATH, slow_response).await;
         let initial_count = provider.count_requests(ACME_PRICES_PATH).await;
-        let request = client.build_request(reqwest::Method::GET, "/prices?symbol=ACME");
+        let request = client.build_request(reqwest::Method::GET, PRICES_PATH);
         let response = tokio::spawn(request.send());
         wait_until(async || provider.count_requests(ACME_PRICES_PATH).await > initial_count).await;
         let command = format!("kill -{signal} {}", self.child.id().unwrap());
@@ -72,7 +72,7 @@ async fn sigterm_lets_a_request_in_flight_finish(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn sigkill_during_a_refresh_leaves_the_old_history_whole(pool: PgPool) {
+async fn sigkill_during_a_refresh_preserves_the_stored_history(pool: PgPool) {
     let provider = MockProvider::start().await;
     let (process, client) = ServerProcess::start(&pool, &provider).await;
     client.get_prices("ACME").await;
@@ -117,7 +117,7 @@ async fn log_and_error_body_hold_no_key_ticker_or_client_address(pool: PgPool) {
     provider.set_text(ACME_PRICES_PATH, 200, &format!("Error: {API_KEY} may not read ACME")).await;
     let (process, client) = ServerProcess::start(&pool, &provider).await;
 
-    let error_body = client.get_text("/prices?symbol=ACME").await;
+    let error_body = client.get_text(PRICES_PATH).await;
     client.get("/assets?q=ACME").await;
     client.get("/ACME").await;
     client.get("/share?kind=lump&assets=ACME&startDate=2020-01-02").await;

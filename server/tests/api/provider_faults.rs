@@ -6,8 +6,6 @@ use sqlx::PgPool;
 
 use crate::support::*;
 
-const PRICES_PATH: &str = "/prices?symbol=ACME";
-
 async fn count_stored_histories(pool: &PgPool) -> i64 {
     sqlx::query_scalar("SELECT count(*) FROM price_histories").fetch_one(pool).await.unwrap()
 }
@@ -104,6 +102,24 @@ async fn failed_refresh_serves_the_stored_history_as_stale(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn refresh_timeout_serves_the_stored_history_as_stale(pool: PgPool) {
+    let provider = MockProvider::start().await;
+    start_server(&pool, &provider).await.get_prices("ACME").await;
+    let slow_response = build_prices_response(ACME_ROWS).set_delay(Duration::from_secs(30));
+    provider.set_response(ACME_PRICES_PATH, slow_response).await;
+    let client = start_server_with(&pool, &provider, |config| {
+        config.price_ttl_seconds = 0;
+        config.provider_timeout = Duration::from_millis(100);
+    })
+    .await;
+
+    let prices = client.get_prices("ACME").await;
+
+    assert_eq!(extract_closes(&prices), [10.0, 12.0]);
+    assert_eq!(prices["isStale"], true);
+}
+
+#[sqlx::test]
 async fn history_is_fresh_again_once_the_provider_recovers(pool: PgPool) {
     let provider = MockProvider::start().await;
     let client = start_server_with_zero_ttl(&pool, &provider).await;
@@ -143,7 +159,7 @@ async fn second_replica_reads_a_fresh_history_from_the_database(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn download_that_outlasts_its_request_fills_the_cache(pool: PgPool) {
+async fn download_fills_the_cache_after_its_request_times_out(pool: PgPool) {
     let provider = MockProvider::start().await;
     start_server(&pool, &provider).await.search_assets("ACME").await;
     let slow_response = build_prices_response(ACME_ROWS).set_delay(Duration::from_millis(300));
@@ -160,7 +176,7 @@ async fn download_that_outlasts_its_request_fills_the_cache(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn symbol_outside_the_catalogue_costs_no_provider_request(pool: PgPool) {
+async fn symbol_outside_the_catalogue_sends_no_provider_request(pool: PgPool) {
     let provider = MockProvider::start().await;
     let client = start_server(&pool, &provider).await;
 

@@ -14,6 +14,10 @@ async fn start_provider_with_popular_assets() -> MockProvider {
     provider
 }
 
+async fn list_stored_queries(pool: &PgPool) -> Vec<String> {
+    sqlx::query_scalar("SELECT query FROM provider_searches").fetch_all(pool).await.unwrap()
+}
+
 #[sqlx::test]
 async fn best_match_is_first(pool: PgPool) {
     let provider = start_provider_with_popular_assets().await;
@@ -85,7 +89,7 @@ async fn crypto_pair_without_prices_is_not_offered(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn exact_symbol_is_returned_among_many_better_listings(pool: PgPool) {
+async fn exact_symbol_is_returned_before_active_prefix_matches(pool: PgPool) {
     let provider = MockProvider::start().await;
     let rows: Vec<_> = (0..100).map(|index| build_ticker_row(&format!("ZQ{index}"))).collect();
     provider.set_ticker_rows(&[&rows.join("\n"), "ZQ,PINK,Stock,USD,2010-01-04,2015-01-02"]).await;
@@ -129,7 +133,36 @@ async fn foreign_or_former_holder_does_not_name_an_active_ticker(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn repeated_search_costs_no_provider_request(pool: PgPool) {
+async fn former_holder_does_not_rename_a_delisted_ticker(pool: PgPool) {
+    let provider = MockProvider::start().await;
+    let delisted_row = "ACME,NYSE,Stock,USD,2020-01-02,2020-01-03";
+    provider.set_ticker_rows(&[delisted_row, &build_ticker_row("KO")]).await;
+    let client = start_server(&pool, &provider).await;
+    client.get_prices("ACME").await;
+    let mut former_holder = build_search_result("ACME", "Former Acme");
+    former_holder["isActive"] = json!(false);
+    provider.set_json(SEARCH_PATH, json!([former_holder])).await;
+
+    assert_eq!(extract_field(&client.search_assets("acme").await, "name"), ["Acme Corp"]);
+}
+
+#[sqlx::test]
+async fn search_text_expires_after_7_days(pool: PgPool) {
+    let provider = MockProvider::start().await;
+    let client = start_server(&pool, &provider).await;
+    client.search_assets("old").await;
+    client.search_assets("recent").await;
+    let statement = "UPDATE provider_searches
+        SET searched_at = now() - interval '1 day' * CASE query WHEN 'old' THEN 8 ELSE 6 END";
+    sqlx::query(statement).execute(&pool).await.unwrap();
+
+    start_server(&pool, &provider).await;
+
+    wait_until(async || list_stored_queries(&pool).await == ["recent"]).await;
+}
+
+#[sqlx::test]
+async fn repeated_search_sends_no_provider_request(pool: PgPool) {
     let provider = MockProvider::start().await;
     provider.set_json(SEARCH_PATH, json!([build_search_result("ACME", "Anvil Makers Inc")])).await;
     start_server(&pool, &provider).await.search_assets("anvil").await;

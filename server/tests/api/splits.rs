@@ -105,6 +105,26 @@ async fn distribution_reported_as_both_cash_and_split_counts_once(pool: PgPool) 
 }
 
 #[sqlx::test]
+async fn spin_off_reported_as_cash_becomes_a_split(pool: PgPool) {
+    let rows = ["2011-06-30,60,30,100,0,1", "2011-07-01,40,30,100,20,1"];
+
+    let prices = fetch_adjusted_prices(&pool, "MRO", &rows).await;
+
+    assert_eq!(extract_closes(&prices), [40.0, 40.0]);
+    assert_eq!(prices["dividends"], json!([]));
+}
+
+#[sqlx::test]
+async fn spin_off_reported_as_both_cash_and_split_counts_once(pool: PgPool) {
+    let rows = ["2023-09-29,60,50,100,0,1", "2023-10-02,52,50,100,3.67,1.065"];
+
+    let prices = fetch_adjusted_prices(&pool, "K", &rows).await;
+
+    assert_eq!(extract_closes(&prices), [60.0 / 1.065, 52.0]);
+    assert_eq!(prices["dividends"], json!([]));
+}
+
+#[sqlx::test]
 async fn large_dividend_of_another_symbol_stays_cash(pool: PgPool) {
     let rows = ["2014-04-02,120,20,100,0,1", "2014-04-03,20,20,100,100,1"];
 

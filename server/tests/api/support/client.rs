@@ -3,6 +3,8 @@ use serde_json::Value;
 
 use super::extract_field;
 
+pub const PRICES_PATH: &str = "/prices?symbol=ACME";
+
 pub struct ApiClient {
     base_url: String,
     http_client: Client,

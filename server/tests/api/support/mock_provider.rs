@@ -67,7 +67,7 @@ impl MockProvider {
 
     pub async fn set_active_tickers(&self, symbols: &[&str]) {
         let rows = symbols.iter().map(|symbol| build_ticker_row(symbol)).collect::<Vec<_>>();
-        self.set_response(TICKER_LIST_PATH, build_ticker_list_response(&rows.join("\n"))).await;
+        self.set_ticker_rows(&[&rows.join("\n")]).await;
     }
 
     /// Serves `rows`, with metadata that lists exactly their date range.
@@ -88,6 +88,20 @@ impl MockProvider {
     pub async fn set_crypto_history(&self, first_date: &str, last_date: &str, close: f64) {
         let responder = build_crypto_responder(first_date, last_date, close);
         self.set_response(CRYPTO_PRICES_PATH, responder).await;
+    }
+
+    /// Serves a search that matches substrings of the names in `(ticker, name)` pairs.
+    pub async fn set_searchable_names(&self, names: &'static [(&str, &str)]) {
+        let responder = move |request: &Request| {
+            let query: HashMap<_, _> = request.url.query_pairs().collect();
+            let results: Vec<Value> = names
+                .iter()
+                .filter(|(_, name)| name.to_lowercase().contains(query["query"].as_ref()))
+                .map(|(ticker, name)| build_search_result(ticker, name))
+                .collect();
+            ResponseTemplate::new(200).set_body_json(results)
+        };
+        self.set_response(SEARCH_PATH, responder).await;
     }
 
     pub async fn list_requests(&self, path_prefix: &str) -> Vec<Request> {
