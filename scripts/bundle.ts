@@ -6,7 +6,7 @@ import {
   PROJECT_ROOT,
   readProjectFile,
   reportCheck,
-  runCommand,
+  runSubprocess,
 } from './project';
 
 const HERMES_COMPILER = path.join(
@@ -37,7 +37,7 @@ function buildBundle(platform: Platform): void {
   mkdirSync(outputDirectory, {recursive: true});
 
   // Xcode and Gradle pass the same options: Hermes compiles unminified source.
-  runCommand('npx', [
+  runSubprocess('npx', [
     'react-native',
     'bundle',
     `--platform=${platform}`,
@@ -48,7 +48,7 @@ function buildBundle(platform: Platform): void {
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${outputDirectory}`,
   ]);
-  runCommand(HERMES_COMPILER, [
+  runSubprocess(HERMES_COMPILER, [
     '-emit-binary',
     '-O',
     '-w',

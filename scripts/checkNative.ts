@@ -9,7 +9,7 @@ import {
   PROJECT_ROOT,
   readProjectFile,
   reportCheck,
-  runCommand,
+  runSubprocess,
 } from './project';
 import {findXcodeProjectErrors} from './xcodeProject';
 
@@ -27,7 +27,7 @@ function generateSpec(platform: Platform, filePattern: RegExp): string {
     recursive: true,
     force: true,
   });
-  runCommand(process.execPath, [
+  runSubprocess(process.execPath, [
     require.resolve('react-native/scripts/generate-codegen-artifacts'),
     '--path=.',
     `--targetPlatform=${platform}`,
@@ -91,7 +91,7 @@ function isNativeLibrary(packageName: string): boolean {
 
 function findAutolinkingErrors(): string[] {
   const config: CliConfig = JSON.parse(
-    runCommand('npx', ['react-native', 'config']),
+    runSubprocess('npx', ['react-native', 'config']),
   );
   const libraries = Object.keys(dependencies).filter(isNativeLibrary);
   return PLATFORMS.flatMap(platform =>

@@ -23,7 +23,7 @@ export function listProjectFiles(directory: string, pattern: RegExp): string[] {
 }
 
 /** Returns the command's standard output. Throws, with its standard error, on a non-zero exit code. */
-export function runCommand(command: string, args: string[]): string {
+export function runSubprocess(command: string, args: string[]): string {
   const {error, status, stderr, stdout} = spawnSync(command, args, {
     cwd: PROJECT_ROOT,
     encoding: 'utf8',

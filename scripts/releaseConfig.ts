@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-function requirePattern(
+function createPatternSchema(
   pattern: RegExp,
   message: string,
 ): v.GenericSchema<string> {
@@ -8,19 +8,19 @@ function requirePattern(
 }
 
 const releaseConfigSchema = v.strictObject({
-  apiBaseUrl: requirePattern(
+  apiBaseUrl: createPatternSchema(
     /^https:\/\/\S*[^\s/]$/,
     'must be an https URL without a trailing slash',
   ),
-  linkHost: requirePattern(
+  linkHost: createPatternSchema(
     /^([a-z0-9-]+\.)+[a-z0-9-]+$/,
     'must be a lowercase domain name without a scheme or path',
   ),
-  proProductId: requirePattern(
+  proProductId: createPatternSchema(
     /^[a-z0-9][a-z0-9._]*$/,
     'must contain only lowercase letters, digits, periods and underscores',
   ),
-  sentryDsn: requirePattern(
+  sentryDsn: createPatternSchema(
     /^(https:\/\/\w+@\S+\/\d+)?$/,
     'must be empty or a Sentry DSN',
   ),

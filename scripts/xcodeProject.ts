@@ -2,13 +2,13 @@ import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {listProjectFiles, PROJECT_ROOT} from './project';
 
-function captureAll(text: string, pattern: RegExp): string[] {
+function listCaptures(text: string, pattern: RegExp): string[] {
   return Array.from(text.matchAll(pattern), match => match[1]);
 }
 
 function findUndefinedObjects(pbxproj: string): string[] {
-  const definedIds = captureAll(pbxproj, /^\t\t([0-9A-F]{24})\b.* = \{/gm);
-  const referencedIds = new Set(captureAll(pbxproj, /\b([0-9A-F]{24})\b/g));
+  const definedIds = listCaptures(pbxproj, /^\t\t([0-9A-F]{24})\b.* = \{/gm);
+  const referencedIds = new Set(listCaptures(pbxproj, /\b([0-9A-F]{24})\b/g));
   return [...referencedIds]
     .filter(id => !definedIds.includes(id))
     .map(id => `object ${id} is referenced but not defined`);
@@ -16,7 +16,7 @@ function findUndefinedObjects(pbxproj: string): string[] {
 
 function findMissingFiles(pbxproj: string): string[] {
   return (
-    captureAll(
+    listCaptures(
       pbxproj,
       /PBXFileReference;.* path = "?([^";]+)"?; sourceTree = "<group>"/g,
     )

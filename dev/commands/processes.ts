@@ -5,7 +5,7 @@ export interface ProcessConfig {
   name: string;
   command: string;
   port: number;
-  /** Answers once the process is ready. */
+  /** Responds with a 2xx status once the process is ready. */
   readinessPath: string;
   cwd?: string;
   env?: Record<string, string>;
@@ -26,7 +26,7 @@ export function configureMetro(ports: Ports): ProcessConfig {
 
 interface PreviewConfig {
   mode?: 'development' | 'test';
-  /** Names the preview's price cache, so that cached sample prices never pass for live ones. */
+  /** Names the preview's price cache, so that sample and live prices are cached separately. */
   priceSource?: 'sample' | 'live';
 }
 

@@ -26,21 +26,20 @@ export interface FakeBilling extends Billing {
   simulateReinstall(): Promise<void>;
 }
 
-export interface FakeBillingOptions {
+interface FakeBillingOptions {
   /** Keeps the purchase between launches. */
   store?: KeyValueStore;
-  price?: string;
 }
 
 /** `restorable` is owned by the account, but not yet known on the device. */
 type PurchaseState = 'notOwned' | 'pending' | 'owned' | 'restorable';
 
+const PRICE = '$4.99';
 const STATE_KEY = 'fakeBilling.purchaseState';
 const OWNED = {status: 'owned', transactionId: 'fake-transaction'} as const;
 
 export function createFakeBilling({
   store = createMemoryStore(),
-  price = '$4.99',
 }: FakeBillingOptions = {}): FakeBilling {
   const changeEmitter = createEmitter();
   let outcome: BillingOutcome = 'success';
@@ -102,7 +101,7 @@ export function createFakeBilling({
       if (outcome === 'unreachable') {
         throw new Error('The billing outcome is set to "unreachable"');
       }
-      return price;
+      return PRICE;
     },
     restore: () => {
       if (outcome !== 'unreachable') {

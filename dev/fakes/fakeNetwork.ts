@@ -71,7 +71,7 @@ async function sendUnderCondition(
     case 'rateLimited':
       return createErrorResponse(429, 'simulated rate limit');
     case 'serverError':
-      return createErrorResponse(500, 'simulated server error');
+      return createErrorResponse(502, 'simulated provider error');
   }
 }
 

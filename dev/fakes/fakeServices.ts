@@ -33,22 +33,20 @@ export interface ControllableServices extends Services {
   clock: FakeClock;
 }
 
-export interface FakeServices extends ControllableServices {
+interface FakeServices extends ControllableServices {
   api: FakeApi;
   userStore: MemoryStore;
   cacheStore: MemoryStore;
   viewCapture: FakeViewCapture;
 }
 
-export interface FakeServicesOptions extends FakeApiOptions {
-  now?: Date | string;
+interface FakeServicesOptions extends FakeApiOptions {
   locale?: string;
   initialUrl?: string;
 }
 
 /** A fresh install for a test: online, without Pro, and with no I/O. */
 export function createFakeServices({
-  now = SAMPLE_NOW,
   locale = 'en-US',
   initialUrl,
   ...apiOptions
@@ -72,7 +70,7 @@ export function createFakeServices({
     reviewPrompter: createFakeReviewPrompter(),
     crashReporter: createFakeCrashReporter(),
     appInfo: {version: '1.0.0', buildNumber: '1', locale},
-    clock: createFakeClock(now),
+    clock: createFakeClock(SAMPLE_NOW),
     idGenerator: createFakeIdGenerator(),
   };
 }

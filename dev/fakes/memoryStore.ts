@@ -6,7 +6,7 @@ interface StoreFailures {
 }
 
 export interface MemoryStore extends KeyValueStore {
-  /** The contents, readable and writable whatever `setFailures` says. */
+  /** The contents, readable and writable regardless of `setFailures`. */
   entries: Map<string, string>;
   /** Chooses the operations that reject. `{}` restores all of them. */
   setFailures(failures: StoreFailures): void;

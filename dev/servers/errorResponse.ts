@@ -5,7 +5,7 @@ const ERROR_CODES = {
   404: 'not_found',
   413: 'payload_too_large',
   429: 'rate_limited',
-  500: 'provider_error',
+  502: 'provider_error',
 };
 
 /** Builds an error as the API sends it. */

@@ -15,7 +15,7 @@ const MAX_BATCH_SIZE = 100;
 type AssetFields = Pick<Asset, 'symbol'> &
   Partial<Pick<Asset, 'name' | 'shortName' | 'type'>>;
 
-export interface FakeHistory extends AssetFields, RawHistory {
+interface FakeHistory extends AssetFields, RawHistory {
   isStale?: boolean;
 }
 
