@@ -132,18 +132,25 @@ test('6. a comparison is ranked by current value, highest first', async () => {
   ]);
 });
 
-test('7. an eleventh save opens the Paywall and the count stays at 10', async () => {
-  const services = await launchApp();
-  await saveScenarios(services, 10);
-  await openResult(services);
+describe('7. a free user’s eleventh save', () => {
+  beforeEach(async () => {
+    const services = await launchApp();
+    await saveScenarios(services, 10);
+    await openResult(services);
+    await pressButton('Save');
+  });
 
-  await pressButton('Save');
-  expect(queryPaywall()).toBeOnTheScreen();
+  test('opens the Paywall', () => {
+    expect(queryPaywall()).toBeOnTheScreen();
+  });
 
-  await pressButton('Close');
-  await pressButton('Back');
-  await openTab('Saved');
-  expect(screen.getByText('10/10')).toBeOnTheScreen();
+  test('leaves the count at 10', async () => {
+    await pressButton('Close');
+    await pressButton('Back');
+    await openTab('Saved');
+
+    expect(screen.getByText('10/10')).toBeOnTheScreen();
+  });
 });
 
 test('8. reopening Saved re-values a scenario that was valued an hour ago', async () => {
@@ -190,16 +197,26 @@ describe('9. in airplane mode', () => {
   });
 });
 
-test('10. a start date before a coin’s data offers its earliest date', async () => {
-  await launchApp();
-  await chooseAsset('BTC-USD');
+describe('10. a start date before a crypto asset’s data', () => {
+  beforeEach(async () => {
+    await launchApp();
+    await chooseAsset('BTC-USD');
+    await chooseDate('May 22, 2010');
+  });
 
-  await chooseDate('May 22, 2010');
-  expect(listAlerts()).toEqual(['Data for this asset starts on Sep 17, 2014']);
+  test('shows the date message', () => {
+    expect(listAlerts()).toEqual([
+      'Data for this asset starts on Sep 17, 2014',
+    ]);
+  });
 
-  await pressButton('Use Sep 17, 2014');
-  await pressButton('Calculate');
-  expect(queryCurrentValue()).toHaveTextContent('$6,000.00');
+  test('offers to use the earliest date', async () => {
+    await pressButton('Use Sep 17, 2014');
+    await pressButton('Calculate');
+
+    expect(screen.getByText('$1,000 on Sep 17, 2014')).toBeOnTheScreen();
+    expect(queryCurrentValue()).toHaveTextContent('$6,000.00');
+  });
 });
 
 test('11. the share sheet receives a PNG and a link with src=share', async () => {

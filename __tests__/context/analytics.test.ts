@@ -3,7 +3,7 @@ import {loadAnalytics} from '@context/analytics';
 import {createFakeClock} from '../../dev/fakes/fakeClock';
 import {createFakeIdGenerator} from '../../dev/fakes/fakeIdGenerator';
 import {createMemoryStore} from '../../dev/fakes/memoryStore';
-import {deferNextCall, flushPromises} from '../support/domainAsync';
+import {deferNextCall, flushPromises} from '../support/promises';
 import {NOW} from '../support/domainBuilders';
 
 let services;

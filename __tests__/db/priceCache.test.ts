@@ -1,7 +1,9 @@
+import {range} from 'd3-array';
 import {createPriceCache, prioritizeOverCache} from '@db/priceCache';
 import {writeCachedPrices} from '@db/queries/priceCacheQueries';
+import {listDatesAtInterval} from '@domain/calendarDate';
 import {createMemoryStore} from '../../dev/fakes/memoryStore';
-import {flushPromises} from '../support/domainAsync';
+import {flushPromises} from '../support/promises';
 import {buildAsset, buildHistory, NOW} from '../support/domainBuilders';
 
 const PRICES = {fetchedAt: NOW, history: buildHistory({'2020-01-02': 100})};
@@ -99,6 +101,17 @@ describe('byte budget', () => {
       });
     }
   }
+
+  test('the default of 16 MiB holds 32 entries of 512 kB', async () => {
+    const dates = listDatesAtInterval('1980-01-01', 1, 16_000);
+    const history = {dates, closes: dates.map(() => 1 / 3), dividends: []};
+
+    for (const index of range(40)) {
+      await cache.writePrices(buildAsset(`A${index}`), {...PRICES, history});
+    }
+
+    expect(listEntryKeys()).toHaveLength(32);
+  });
 
   test('the least recently written entry is evicted', async () => {
     await writeEntries(['A', 'B', 'C']);

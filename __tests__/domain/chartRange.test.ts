@@ -57,13 +57,13 @@ test.each([
   ['stay far below it', [50, 40], 1],
 ])(
   'with $1,000 invested, values that %s (%j) give %d lines',
-  (_, values, expectedCount) => {
-    const series = {
+  (_description, values, expectedCount) => {
+    const lumpSumSeries = {
       dates: ['2026-01-02', '2026-12-31'],
       valueColumns: [Float64Array.from(values)],
       invested: Float64Array.of(1000, 1000),
     };
 
-    expect(listChartColumns(series)).toHaveLength(expectedCount);
+    expect(listChartColumns(lumpSumSeries)).toHaveLength(expectedCount);
   },
 );

@@ -21,7 +21,7 @@ import {
 const assets = [buildAsset('KO'), buildAsset('AAPL')];
 
 describe('creation', () => {
-  function createFromDraft({
+  function createScenarioFromDraft({
     title = 'Title',
     input = buildInput(),
     closes = {'2020-01-02': 100, '2027-01-06': 150},
@@ -38,7 +38,7 @@ describe('creation', () => {
   }
 
   test('the saved value and the last value start equal', () => {
-    expect(createFromDraft({})).toMatchObject({
+    expect(createScenarioFromDraft({})).toMatchObject({
       savedValue: 1500,
       lastValue: 1500,
     });
@@ -47,17 +47,21 @@ describe('creation', () => {
   test('the input is kept unchanged', () => {
     const input = buildInput({startDate: '2021-03-01'});
 
-    expect(getScenarioInput(createFromDraft({input}))).toEqual(input);
+    expect(getScenarioInput(createScenarioFromDraft({input}))).toEqual(input);
   });
 
   test('a comparison tracks the asset that ranked first', () => {
     const input = buildInput({kind: 'compare', assets});
 
-    expect(getValuedAsset(createFromDraft({input})).symbol).toBe('AAPL');
+    expect(getValuedAsset(createScenarioFromDraft({input})).symbol).toBe(
+      'AAPL',
+    );
   });
 
   test('the title is truncated to 60 characters', () => {
-    expect(createFromDraft({title: 'x'.repeat(61)}).title).toHaveLength(60);
+    expect(createScenarioFromDraft({title: 'x'.repeat(61)}).title).toHaveLength(
+      60,
+    );
   });
 
   test('the sparkline has 40 evenly spaced values, from the first to the last', () => {
@@ -65,7 +69,9 @@ describe('creation', () => {
       range(79).map(index => [addDays('2020-01-02', index), 1000 + index]),
     );
 
-    expect(createFromDraft({closes}).sparkline).toEqual(range(1000, 1080, 2));
+    expect(createScenarioFromDraft({closes}).sparkline).toEqual(
+      range(1000, 1080, 2),
+    );
   });
 });
 
@@ -80,7 +86,7 @@ test.each([
 });
 
 describe('revaluation', () => {
-  const LATER = '2027-01-08T12:00:00.000Z';
+  const REVALUED_AT = '2027-01-08T12:00:00.000Z';
   const closes = {'2020-01-02': 100, '2027-01-07': 160};
 
   function revalueWithCloses(
@@ -96,18 +102,19 @@ describe('revaluation', () => {
   }
 
   test('fresh prices update the value and lastValuedAt', () => {
-    expect(revalueWithCloses(closes, LATER)).toEqual({
+    expect(revalueWithCloses(closes, REVALUED_AT)).toEqual({
       lastValue: 1600,
       lastInvested: 1000,
       lastCloseDate: '2027-01-07',
-      lastValuedAt: LATER,
+      lastValuedAt: REVALUED_AT,
       sparkline: [1000, 1600],
     });
   });
 
   test('a close of 100 restated as 50 after a split, with a latest close of 55, gives $1,100', () => {
     expect(
-      revalueWithCloses({'2020-01-02': 50, '2027-01-07': 55}, LATER).lastValue,
+      revalueWithCloses({'2020-01-02': 50, '2027-01-07': 55}, REVALUED_AT)
+        .lastValue,
     ).toBe(1100);
   });
 
@@ -125,7 +132,7 @@ describe('revaluation', () => {
   });
 
   test('a history that lacks the start date gives no valuation', () => {
-    expect(revalueWithCloses({'2027-01-07': 160}, LATER)).toBeNull();
+    expect(revalueWithCloses({'2027-01-07': 160}, REVALUED_AT)).toBeNull();
   });
 
   test('an open-ended DCA includes the purchases since it was saved', () => {
@@ -136,8 +143,11 @@ describe('revaluation', () => {
     });
 
     expect(
-      revalueWithCloses({'2026-12-31': 100, '2027-01-07': 100}, LATER, scenario)
-        .lastInvested,
+      revalueWithCloses(
+        {'2026-12-31': 100, '2027-01-07': 100},
+        REVALUED_AT,
+        scenario,
+      ).lastInvested,
     ).toBe(2000);
   });
 
@@ -148,7 +158,9 @@ describe('revaluation', () => {
       valuedAssetIndex: 1,
     });
 
-    expect(revalueWithCloses(closes, LATER, scenario).lastValue).toBe(1600);
+    expect(revalueWithCloses(closes, REVALUED_AT, scenario).lastValue).toBe(
+      1600,
+    );
   });
 });
 

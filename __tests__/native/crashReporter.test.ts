@@ -28,7 +28,7 @@ function createHermesError(message) {
   return error;
 }
 
-async function collectEvents() {
+async function flushAndListEvents() {
   await Sentry.flush();
   return mockSend.mock.calls.flatMap(([[, items]]) =>
     items.map(([, payload]) => payload),
@@ -59,7 +59,7 @@ describe('with a DSN', () => {
   test('an event keeps the error class and the stack', async () => {
     reporter.reportError(createHermesError('failure'));
 
-    const [event] = await collectEvents();
+    const [event] = await flushAndListEvents();
     expect(event.exception.values).toMatchObject([
       {
         type: 'RangeError',
@@ -82,7 +82,7 @@ describe('with a DSN', () => {
   ])('no ticker or amount is sent from %s', async (_source, error) => {
     reporter.reportError(error);
 
-    expect(await collectEvents()).toHaveLength(1);
+    expect(await flushAndListEvents()).toHaveLength(1);
     expect(JSON.stringify(mockSend.mock.calls)).not.toMatch(PRIVATE_VALUES);
   });
 
@@ -93,7 +93,7 @@ describe('with a DSN', () => {
 
     reporter.reportError(createHermesError('scope failure'));
 
-    expect(await collectEvents()).toHaveLength(1);
+    expect(await flushAndListEvents()).toHaveLength(1);
     expect(JSON.stringify(mockSend.mock.calls)).not.toMatch(PRIVATE_VALUES);
   });
 
@@ -111,7 +111,7 @@ describe('with a DSN', () => {
 
     reporter.reportError(createHermesError('offline failure'));
 
-    expect(await collectEvents()).toHaveLength(1);
+    expect(await flushAndListEvents()).toHaveLength(1);
     expect(consoleError).not.toHaveBeenCalled();
   });
 });

@@ -54,9 +54,12 @@ test('appInfo describes the installed build and the device locale', () => {
 });
 
 test('appInfo follows a change of the device locale', () => {
+  readDeviceLocale.mockReturnValue('es-MX');
+  const initialLocale = services.appInfo.locale;
+
   readDeviceLocale.mockReturnValue('en-DE');
 
-  expect(services.appInfo.locale).toBe('en-DE');
+  expect([initialLocale, services.appInfo.locale]).toEqual(['es-MX', 'en-DE']);
 });
 
 test('idGenerator creates version 4 UUIDs', () => {

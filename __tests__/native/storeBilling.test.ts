@@ -1,32 +1,13 @@
-import {createStoreBilling} from '@native/storeBilling';
+import {
+  createPurchase,
+  PRODUCT_ID,
+  setUpBilling,
+} from '../support/nativeBilling';
 
-const PRODUCT_ID = 'app.hindworth.pro';
 const OWNED = {status: 'owned', transactionId: 'token-1'};
-
-function createPurchase(overrides = {}) {
-  return {
-    productIds: [PRODUCT_ID],
-    transactionId: 'token-1',
-    state: 'purchased',
-    isAcknowledged: true,
-    ...overrides,
-  };
-}
 
 function createStoreError(code) {
   return Object.assign(new Error('Store request failed.'), {code});
-}
-
-function setUpBilling(purchases = []) {
-  const store = {
-    getPrice: jest.fn(),
-    purchaseProduct: jest.fn(),
-    getPurchases: jest.fn().mockResolvedValue(purchases),
-    syncPurchases: jest.fn().mockResolvedValue(undefined),
-    acknowledgePurchase: jest.fn().mockResolvedValue(undefined),
-    onPurchasesChanged: jest.fn(() => ({remove: jest.fn()})),
-  };
-  return {store, billing: createStoreBilling(store, PRODUCT_ID)};
 }
 
 test("getPrice returns the store's localised price of the product", async () => {
@@ -55,7 +36,7 @@ describe('isPro', () => {
     expect(await billing.isPro()).toEqual({status: 'notOwned'});
   });
 
-  test('gives no definite answer when the query fails', async () => {
+  test('reports unreachable when the query fails', async () => {
     const {store, billing} = setUpBilling();
     store.getPurchases.mockRejectedValue(createStoreError('failed'));
 
@@ -72,7 +53,7 @@ describe('isPro', () => {
 });
 
 describe('acknowledgement', () => {
-  test('the next launch grants Pro and acknowledges a payment that an ended process left', async () => {
+  test('a query grants and acknowledges an unacknowledged purchase', async () => {
     const {store, billing} = setUpBilling([
       createPurchase({isAcknowledged: false}),
     ]);
@@ -229,7 +210,7 @@ describe('restore', () => {
     expect(await billing.restore()).toEqual({status: 'notOwned'});
   });
 
-  test('gives no definite answer when the sync fails and the device has no purchase', async () => {
+  test('reports unreachable when the sync fails and the device has no purchase', async () => {
     const {store, billing} = setUpBilling();
     store.syncPurchases.mockRejectedValue(createStoreError('unreachable'));
 

@@ -3,7 +3,7 @@ import {SLOW_RESPONSE_DELAY_MS} from '../../dev/fakes/fakeNetwork';
 import {launchApp, restartApp} from '../support/app';
 import {buildLink, openUrl, selectSearchResult} from '../support/flows';
 import {advanceTimers, enterText, pressButton} from '../support/interactions';
-import {setNetwork} from '../support/network';
+import {recordRequests, setNetwork} from '../support/network';
 import {
   getButton,
   listAlerts,
@@ -51,32 +51,44 @@ test('a used asset is listed first, under Recent, after a restart', async () => 
   );
 });
 
-test('a search without results says so', async () => {
+test('a search without results shows "No matches"', async () => {
   await searchAssets('zzzz');
 
   expect(listAlerts()).toEqual(['No matches']);
 });
 
-test('the answer for "a" does not replace the later answer for "app"', async () => {
-  await setNetwork(services, 'slow');
-  await searchAssets('a');
-  await setNetwork(services, 'online');
-  await searchAssets('app');
+test('a late response for "a" does not replace the results for "app"', async () => {
+  const paths = await recordRequests(services, async () => {
+    await setNetwork(services, 'slow');
+    await searchAssets('a');
+    await setNetwork(services, 'online');
+    await searchAssets('app');
+  });
 
   await advanceTimers(SLOW_RESPONSE_DELAY_MS);
 
+  expect(paths).toEqual(['/assets?q=a', '/assets?q=app']);
   expect(getButton(/Apple Inc\./)).toBeOnTheScreen();
   expect(queryButton(/Amazon/)).toBeNull();
 });
 
-test('Retry repeats a failed search', async () => {
-  await setNetwork(services, 'serverError');
-  await searchAssets('apple');
-  expect(listAlerts()).toEqual(['Search isn’t working']);
+describe('a failed search', () => {
+  beforeEach(async () => {
+    await setNetwork(services, 'serverError');
+    await searchAssets('apple');
+  });
 
-  await setNetwork(services, 'online');
-  await pressButton('Retry');
-  expect(getButton(/Apple Inc\./)).toBeOnTheScreen();
+  test('shows an error', () => {
+    expect(listAlerts()).toEqual(['Search isn’t working']);
+  });
+
+  test('is repeated by Retry', async () => {
+    await setNetwork(services, 'online');
+
+    await pressButton('Retry');
+
+    expect(getButton(/Apple Inc\./)).toBeOnTheScreen();
+  });
 });
 
 describe('offline', () => {
@@ -107,11 +119,17 @@ describe('offline', () => {
     expect(queryButton(/Coca-Cola/)).toBeNull();
   });
 
+  test('a search for another asset shows "Needs connection"', async () => {
+    await searchAssets('apple');
+
+    expect(listAlerts()).toEqual(['Needs connection']);
+  });
+
   test('a search for another asset completes on reconnection', async () => {
     await searchAssets('apple');
-    expect(listAlerts()).toEqual(['Needs connection']);
 
     await setNetwork(services, 'online');
+
     expect(getButton(/Apple Inc\./)).toBeOnTheScreen();
   });
 });

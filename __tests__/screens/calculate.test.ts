@@ -5,7 +5,7 @@ import {
   buildLink,
   chooseAsset,
   chooseDate,
-  DCA_INPUT,
+  DCA_PARAMETERS,
   openResult,
 } from '../support/flows';
 import {addCloses, APPLE} from '../support/histories';
@@ -84,7 +84,7 @@ describe('the amount', () => {
     expect(getButton('Calculate')).toBeDisabled();
   });
 
-  test('is echoed as it was understood', async () => {
+  test('is echoed as it was parsed', async () => {
     await launchApp();
 
     await enterText('Amount', '27,5');
@@ -164,7 +164,7 @@ describe('the start date', () => {
 
 describe('a DCA range', () => {
   test('that ends before it starts is refused', async () => {
-    await launchApp({isPro: true, initialUrl: buildLink(DCA_INPUT)});
+    await launchApp({isPro: true, initialUrl: buildLink(DCA_PARAMETERS)});
 
     await chooseDate('January 30, 2020', 'End date');
 
@@ -190,7 +190,7 @@ describe('a DCA range', () => {
   });
 
   test('can be reset to end today', async () => {
-    await launchApp({isPro: true, initialUrl: buildLink(DCA_INPUT)});
+    await launchApp({isPro: true, initialUrl: buildLink(DCA_PARAMETERS)});
 
     await pressButton(/End date/);
     await pressButton('Keep buying until today');
@@ -199,7 +199,7 @@ describe('a DCA range', () => {
   });
 
   test('does not apply after a switch to Lump Sum', async () => {
-    await launchApp({isPro: true, initialUrl: buildLink(DCA_INPUT)});
+    await launchApp({isPro: true, initialUrl: buildLink(DCA_PARAMETERS)});
 
     await selectOption('Lump Sum');
     await pressButton('Calculate');

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {launchApp} from '../support/app';
-import {COMPARE_INPUT, DCA_INPUT, openResult} from '../support/flows';
+import {COMPARE_PARAMETERS, DCA_PARAMETERS, openResult} from '../support/flows';
 import {pressButton, selectOption} from '../support/interactions';
 import {listAlerts, listRowTexts, listTexts} from '../support/queries';
 
@@ -47,7 +47,7 @@ test.each([
 });
 
 test('a DCA ledger lists each purchase and dividend, then the value', async () => {
-  await openDetails(DCA_INPUT);
+  await openDetails(DCA_PARAMETERS);
 
   expect(
     screen.getAllByText(/^(Bought|Dividend of|Value of) /).flatMap(listTexts),
@@ -61,15 +61,20 @@ test('a DCA ledger lists each purchase and dividend, then the value', async () =
   ]);
 });
 
-test('the assumptions name what is left out and the data source', async () => {
+test('the assumptions name the excluded costs', async () => {
   await openDetails();
 
   expect(screen.getByText(/No fees, taxes/)).toBeOnTheScreen();
+});
+
+test('the data source is named', async () => {
+  await openDetails();
+
   expect(screen.getByText(/Tiingo/)).toBeOnTheScreen();
 });
 
 test('a comparison’s details are those of the selected asset', async () => {
-  await openResult(services, COMPARE_INPUT);
+  await openResult(services, COMPARE_PARAMETERS);
   await selectOption('AAPL');
 
   await pressButton(/How this was calculated/);
@@ -80,7 +85,7 @@ test('a comparison’s details are those of the selected asset', async () => {
 describe('the CSV export', () => {
   beforeEach(() => openDetails());
 
-  test('hands the ledger to the share sheet', async () => {
+  test('passes the ledger to the share sheet', async () => {
     await pressButton('Export as CSV');
 
     expect(services.shareSheet.csvFiles).toEqual([

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {launchApp} from '../support/app';
-import {COMPARE_INPUT, openResult} from '../support/flows';
-import {createHistory} from '../support/histories';
+import {COMPARE_PARAMETERS, openResult} from '../support/flows';
+import {buildTwoCloseHistory} from '../support/histories';
 import {
   runAccessibilityAction,
   selectOption,
@@ -11,7 +11,7 @@ import {normalizeSpaces, queryCurrentValue} from '../support/queries';
 
 const getChart = () => screen.getByRole('adjustable');
 const stepChart = actionName => runAccessibilityAction(getChart(), actionName);
-const getSpokenPoint = () =>
+const getAriaValueText = () =>
   normalizeSpaces(getChart().props['aria-valuetext']);
 
 describe('a lump sum’s chart', () => {
@@ -41,7 +41,7 @@ describe('a lump sum’s chart', () => {
   test('with few closes moves on every screen reader step', async () => {
     await stepChart('decrement');
 
-    expect(getSpokenPoint()).toBe('Jun 1, 2026: AAPL $4,000.00');
+    expect(getAriaValueText()).toBe('Jun 1, 2026: AAPL $4,000.00');
   });
 
   test('has no log scale for a fivefold span', () => {
@@ -65,7 +65,7 @@ describe('on a chart of 21 daily closes, a screen reader', () => {
   test('steps back', async () => {
     await stepChart('decrement');
 
-    expect(getSpokenPoint()).toBe('Dec 29, 2026: AAPL $1,190.00');
+    expect(getAriaValueText()).toBe('Dec 29, 2026: AAPL $1,190.00');
   });
 
   test('steps forward', async () => {
@@ -74,13 +74,13 @@ describe('on a chart of 21 daily closes, a screen reader', () => {
 
     await stepChart('increment');
 
-    expect(getSpokenPoint()).toBe('Dec 29, 2026: AAPL $1,190.00');
+    expect(getAriaValueText()).toBe('Dec 29, 2026: AAPL $1,190.00');
   });
 
   test('stops at the last close', async () => {
     await stepChart('increment');
 
-    expect(getSpokenPoint()).toBe('Dec 30, 2026: AAPL $1,200.00');
+    expect(getAriaValueText()).toBe('Dec 30, 2026: AAPL $1,200.00');
   });
 
   test('stops at the purchase', async () => {
@@ -88,7 +88,7 @@ describe('on a chart of 21 daily closes, a screen reader', () => {
       await stepChart('decrement');
     }
 
-    expect(getSpokenPoint()).toBe('Dec 10, 2026: AAPL $1,000.00');
+    expect(getAriaValueText()).toBe('Dec 10, 2026: AAPL $1,000.00');
   });
 });
 
@@ -101,15 +101,17 @@ test('a range that is longer than the scenario starts at the purchase', async ()
 });
 
 test('a span of over tenfold can be switched to a log scale', async () => {
-  await openResult(await launchApp({histories: [createHistory('AAPL', 1100)]}));
+  await openResult(
+    await launchApp({histories: [buildTwoCloseHistory('AAPL', 1100)]}),
+  );
 
   await toggleSwitch('Log scale');
 
   expect(screen.getByRole('switch', {name: 'Log scale'})).toBeChecked();
 });
 
-test('a comparison’s chart speaks the value of each asset', async () => {
-  await openResult(await launchApp(), COMPARE_INPUT);
+test('a comparison’s chart has each asset in its accessibility value', async () => {
+  await openResult(await launchApp(), COMPARE_PARAMETERS);
 
-  expect(getSpokenPoint()).toBe('Jan 7, 2027: BTC $9,000.00, AAPL $5,000.00');
+  expect(getAriaValueText()).toBe('Jan 7, 2027: BTC $9,000.00, AAPL $5,000.00');
 });

@@ -4,10 +4,10 @@ import {
   buildLink,
   chooseAsset,
   chooseDate,
-  COMPARE_INPUT,
+  COMPARE_PARAMETERS,
   openResult,
 } from '../support/flows';
-import {createHistory} from '../support/histories';
+import {buildTwoCloseHistory} from '../support/histories';
 import {openTab, pressButton} from '../support/interactions';
 import {recordRequests, setNetwork} from '../support/network';
 import {
@@ -34,7 +34,7 @@ describe('the form', () => {
   });
 
   test('does not offer an asset that is in another slot', async () => {
-    await launchApp({initialUrl: buildLink(COMPARE_INPUT)});
+    await launchApp({initialUrl: buildLink(COMPARE_PARAMETERS)});
 
     await pressButton(/Asset 2/);
 
@@ -42,7 +42,7 @@ describe('the form', () => {
   });
 
   test('names the asset whose data starts last, and offers its first date', async () => {
-    await launchApp({initialUrl: buildLink(COMPARE_INPUT)});
+    await launchApp({initialUrl: buildLink(COMPARE_PARAMETERS)});
 
     await chooseDate('May 22, 2010');
 
@@ -85,7 +85,7 @@ describe('the result', () => {
     'for closes of %d and 20, both from 100, is headed "%s"',
     async (latestClose, expected) => {
       const services = await launchApp({
-        histories: [createHistory('NVDA', latestClose)],
+        histories: [buildTwoCloseHistory('NVDA', latestClose)],
       });
 
       await openResult(services, {kind: 'compare', assets: 'PTON,NVDA'});
@@ -96,7 +96,9 @@ describe('the result', () => {
 
   test('does not count dividends towards the rank', async () => {
     const services = await launchApp({
-      histories: [{...createHistory('KO', 690), dividends: {'2027-01-07': 50}}],
+      histories: [
+        {...buildTwoCloseHistory('KO', 690), dividends: {'2027-01-07': 50}},
+      ],
     });
 
     await openResult(services, {kind: 'compare', assets: 'KO,NVDA'});

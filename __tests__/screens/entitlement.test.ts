@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {launchApp, renderApp, restartApp} from '../support/app';
 import {
   buildLink,
-  DCA_INPUT,
+  DCA_PARAMETERS,
   deleteScenario,
   openResult,
   openScenario,
@@ -44,7 +44,7 @@ test('a refund while the app is closed clears Pro at launch', async () => {
 });
 
 test('a DCA form that was filled before a refund opens the Paywall', async () => {
-  await openUrl(services, buildLink(DCA_INPUT));
+  await openUrl(services, buildLink(DCA_PARAMETERS));
   await refundPro();
 
   await pressButton('Calculate');
@@ -84,7 +84,7 @@ describe('with 14 scenarios after a refund', () => {
 describe.each([
   {
     name: 'DCA',
-    parameters: DCA_INPUT,
+    parameters: DCA_PARAMETERS,
     title: 'Apple since 2020',
     savedValue: '$1,350.00',
     refreshedValue: '$1,485.00',

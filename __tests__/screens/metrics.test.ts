@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {launchApp} from '../support/app';
-import {DCA_INPUT, openResult} from '../support/flows';
+import {DCA_PARAMETERS, openResult} from '../support/flows';
 import {setNetwork} from '../support/network';
 import {listAlerts, listRowTexts, queryCurrentValue} from '../support/queries';
 
 const BENCHMARK_TITLE = 'Same money in the S&P 500';
 
-describe('the yearly return', () => {
+describe('the annualized return', () => {
   test('is +10.0% for a lump sum that gains 21% in two years', async () => {
     const closes = {'2021-01-01': 100, '2023-01-01': 121};
     const services = await launchApp({histories: [{symbol: 'AAPL', closes}]});
@@ -25,7 +25,7 @@ describe('the yearly return', () => {
 
     // February's purchase rolls forward to the next close.
     await openResult(services, {
-      ...DCA_INPUT,
+      ...DCA_PARAMETERS,
       startDate: '2021-01-01',
       endDate: '2021-02-01',
     });
@@ -90,7 +90,7 @@ describe('the S&P 500 benchmark', () => {
   });
 });
 
-test('the worst drop has its size and its dates', async () => {
+test('the max drawdown has its percentage and its dates', async () => {
   await openResult(await launchApp());
 
   expect(listRowTexts('Worst drop on the way')).toEqual([
@@ -100,7 +100,7 @@ test('the worst drop has its size and its dates', async () => {
   ]);
 });
 
-test('"Six months either way" spans the closes within six months of the start', async () => {
+test('the start date sensitivity spans the closes within six months of the start', async () => {
   const closes = {
     '2014-07-01': 10,
     '2014-07-02': 50,
@@ -115,8 +115,8 @@ test('"Six months either way" spans the closes within six months of the start', 
   expect(listRowTexts('Six months either way')).toContain('$2,000 to $5,000');
 });
 
-test('"All at once" invests the DCA total on the first purchase date', async () => {
-  await openResult(await launchApp({isPro: true}), DCA_INPUT);
+test('the lump sum value invests the DCA total on the first purchase date', async () => {
+  await openResult(await launchApp({isPro: true}), DCA_PARAMETERS);
 
   expect(listRowTexts('All at once')).toEqual([
     'All at once',

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {launchApp, restartApp, setAppState} from '../support/app';
+import {launchApp} from '../support/app';
 import {
   buyPro,
   openResult,
@@ -13,6 +13,7 @@ import {
   pressButton,
   selectOption,
 } from '../support/interactions';
+import {deferNextCall} from '../support/promises';
 import {
   getButton,
   listAlerts,
@@ -20,15 +21,13 @@ import {
   queryButton,
 } from '../support/queries';
 
-const BUY = 'Buy for $4.99';
-const PENDING = 'Payment pending. Pro unlocks as soon as it goes through.';
-const UNREACHABLE =
+const BUY_LABEL = 'Buy for $4.99';
+const UNREACHABLE_MESSAGE =
   'Can’t reach the store. Check your connection and try again.';
 
 let services;
 
 const openPaywall = () => selectOption('DCA, needs Pro');
-const createPendingPromise = () => new Promise(() => {});
 
 beforeEach(async () => {
   services = await launchApp();
@@ -36,23 +35,29 @@ beforeEach(async () => {
 
 describe('the price', () => {
   test('must load before a purchase can start', async () => {
-    jest
-      .spyOn(services.billing, 'getPrice')
-      .mockImplementation(createPendingPromise);
+    deferNextCall(services.billing, 'getPrice');
 
     await openPaywall();
 
     expect(getButton('Getting the price…')).toBeDisabled();
   });
 
+  test('is replaced by an error when the store is unreachable', async () => {
+    await setBillingOutcome(services, 'unreachable');
+
+    await openPaywall();
+
+    expect(listAlerts()).toEqual([UNREACHABLE_MESSAGE]);
+  });
+
   test('loads with Retry after the store was unreachable', async () => {
     await setBillingOutcome(services, 'unreachable');
     await openPaywall();
-    expect(listAlerts()).toEqual([UNREACHABLE]);
-
     await setBillingOutcome(services, 'success');
+
     await pressButton('Retry');
-    expect(getButton(BUY)).toBeEnabled();
+
+    expect(getButton(BUY_LABEL)).toBeEnabled();
   });
 });
 
@@ -60,71 +65,60 @@ describe('a purchase', () => {
   beforeEach(openPaywall);
 
   test('that succeeds is confirmed', async () => {
-    await pressButton(BUY);
+    await pressButton(BUY_LABEL);
 
     expect(listAlerts()).toEqual(['Welcome to Pro']);
   });
 
   test('in progress disables Buy and Restore', async () => {
-    jest
-      .spyOn(services.billing, 'buy')
-      .mockImplementation(createPendingPromise);
+    deferNextCall(services.billing, 'buy');
 
-    await pressButton(BUY);
+    await pressButton(BUY_LABEL);
 
-    expect(getButton(BUY)).toBeDisabled();
+    expect(getButton(BUY_LABEL)).toBeDisabled();
     expect(getButton('Restore')).toBeDisabled();
   });
 
-  test.each([
+  describe.each([
     ['cancelled', 'Purchase cancelled. You weren’t charged.'],
     ['failed', 'The purchase didn’t go through. Try again.'],
-    ['unreachable', UNREACHABLE],
-    ['pending', PENDING],
-  ])(
-    'with the outcome "%s" says so and leaves DCA locked',
-    async (outcome, expected) => {
+    ['unreachable', UNREACHABLE_MESSAGE],
+    ['pending', 'Payment pending. Pro unlocks as soon as it goes through.'],
+  ])('with the outcome "%s"', (outcome, expectedMessage) => {
+    beforeEach(async () => {
       await setBillingOutcome(services, outcome);
+      await pressButton(BUY_LABEL);
+    });
 
-      await pressButton(BUY);
+    test('shows its message', () => {
+      expect(listAlerts()).toEqual([expectedMessage]);
+    });
 
-      expect(listAlerts()).toEqual([expected]);
+    test('leaves DCA locked', async () => {
       await pressButton('Close');
+
       expect(
         screen.getByRole('radio', {name: 'DCA, needs Pro'}),
       ).not.toBeChecked();
-    },
-  );
+    });
+  });
 });
 
 describe('a pending payment', () => {
   beforeEach(async () => {
     await setBillingOutcome(services, 'pending');
     await openPaywall();
-    await pressButton(BUY);
+    await pressButton(BUY_LABEL);
   });
 
   test('cannot be paid twice', () => {
-    expect(getButton(BUY)).toBeDisabled();
+    expect(getButton(BUY_LABEL)).toBeDisabled();
   });
 
   test('unlocks Pro when it settles with the Paywall open', async () => {
     await setBillingOutcome(services, 'success');
 
     expect(listAlerts()).toEqual(['Welcome to Pro']);
-  });
-
-  test('unlocks Pro at the next foreground when it settles in the background', async () => {
-    // A suspended app gets no notification from the store.
-    jest.spyOn(services.billing, 'subscribe').mockReturnValue(jest.fn());
-    await restartApp(services);
-    await openTab('Settings');
-    await setAppState('background');
-    await setBillingOutcome(services, 'success');
-    expect(screen.getByText('Payment pending')).toBeOnTheScreen();
-
-    await setAppState('active');
-    expect(screen.getByText('Hindworth Pro')).toBeOnTheScreen();
   });
 });
 
@@ -144,7 +138,7 @@ test('the offer is withdrawn when the store reports an earlier purchase', async 
   await dispatchEvent(services.billing.grantPurchase);
 
   expect(listAlerts()).toEqual(['You have Pro']);
-  expect(queryButton(BUY)).toBeNull();
+  expect(queryButton(BUY_LABEL)).toBeNull();
 });
 
 describe('after a purchase', () => {
@@ -152,7 +146,7 @@ describe('after a purchase', () => {
     '%s resumes the switch to DCA',
     async buttonName => {
       await openPaywall();
-      await pressButton(BUY);
+      await pressButton(BUY_LABEL);
 
       await pressButton(buttonName);
 

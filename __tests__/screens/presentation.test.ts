@@ -118,7 +118,7 @@ describe('on a device in dark mode', () => {
     useColorScheme.mockReturnValue('light');
   });
 
-  test('the default appearance is cream', async () => {
+  test('the default appearance is light', async () => {
     await launchApp();
 
     expect(getTitle('Calculate')).toHaveStyle({color: lightTheme.colors.text});
@@ -136,7 +136,7 @@ describe('on a device in dark mode', () => {
   );
 });
 
-test('the share card stays cream in the dark appearance', async () => {
+test('the share card keeps the light theme in the dark appearance', async () => {
   const services = await launchApp();
   await selectSetting('Appearance', 'Dark');
   await openResult(services);

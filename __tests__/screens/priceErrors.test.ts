@@ -94,8 +94,8 @@ test('Retry replaces a cached result with a fresh one', async () => {
 test.each([
   ['"Needs connection"', () => launchApp()],
   ['a cached result', launchWithCachedPrices],
-])('reconnection replaces %s with a fresh result', async (_name, launch) => {
-  const services = await launch();
+])('reconnection replaces %s with a fresh result', async (_name, setUpApp) => {
+  const services = await setUpApp();
   await openResultUnderCondition(services, 'offline');
   services.api.setHistory(addCloses(APPLE, {'2027-01-08': 110}));
 
@@ -141,7 +141,7 @@ test('a history with an invalid row does not replace the cached one', async () =
   expect(listAlerts()).toContain(CACHE_BANNER);
 });
 
-test('a rejected cache write after forty long histories loses no result, scenario or setting', async () => {
+describe('after forty long histories and a rejected cache write', () => {
   const closes = Object.fromEntries(
     Array.from({length: 10_000}, (_, index) => [
       addDays('1999-01-01', index),
@@ -152,21 +152,30 @@ test('a rejected cache write after forty long histories loses no result, scenari
     symbol: `LONG${index}`,
     closes,
   }));
-  const services = await launchApp({histories});
-  await openResult(services, {assets: 'KO'});
-  await setHourlyRate('50');
-  await pressButton('Save');
-  for (const {symbol} of histories) {
-    await openUrl(services, buildLink({assets: symbol}));
-  }
+  let services;
 
-  services.cacheStore.setFailures({writes: true});
-  await openResult(services);
-  expect(queryCurrentValue()).toHaveTextContent('$5,000.00');
+  beforeEach(async () => {
+    services = await launchApp({histories});
+    await openResult(services, {assets: 'KO'});
+    await setHourlyRate('50');
+    await pressButton('Save');
+    for (const {symbol} of histories) {
+      await openUrl(services, buildLink({assets: symbol}));
+    }
+    services.cacheStore.setFailures({writes: true});
+    await openResult(services);
+  });
 
-  await restartApp(services);
-  await openTab('Saved');
-  expect(screen.getByText('Coca-Cola since 2015')).toBeOnTheScreen();
-  await openTab('Settings');
-  expect(getButton('Hourly rate $50')).toBeOnTheScreen();
+  test('the result shows', () => {
+    expect(queryCurrentValue()).toHaveTextContent('$5,000.00');
+  });
+
+  test('the user’s data is intact after a restart', async () => {
+    await restartApp(services);
+
+    await openTab('Saved');
+    expect(screen.getByText('Coca-Cola since 2015')).toBeOnTheScreen();
+    await openTab('Settings');
+    expect(getButton('Hourly rate $50')).toBeOnTheScreen();
+  });
 });

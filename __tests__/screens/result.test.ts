@@ -2,12 +2,12 @@ import {screen} from '@testing-library/react-native';
 import {brandTheme} from '@constants/theme';
 import {launchApp, restartApp} from '../support/app';
 import {
-  DCA_INPUT,
+  DCA_PARAMETERS,
   openResult,
   openScenario,
   saveScenario,
 } from '../support/flows';
-import {addCloses, createHistory} from '../support/histories';
+import {addCloses, buildTwoCloseHistory} from '../support/histories';
 import {enterText, openTab, pressButton} from '../support/interactions';
 import {setNetwork} from '../support/network';
 import {queryCurrentValue} from '../support/queries';
@@ -112,7 +112,7 @@ describe('after a split restates a cached close of 100 as 50', () => {
   let services;
 
   beforeEach(async () => {
-    const history = createHistory('AAPL', 104);
+    const history = buildTwoCloseHistory('AAPL', 104);
     services = await launchApp({histories: [history]});
     await openResult(services);
     services.api.setHistory({
@@ -138,7 +138,7 @@ describe('after a split restates a cached close of 100 as 50', () => {
 });
 
 test('a DCA result totals its purchases and values them at the latest close', async () => {
-  await openResult(await launchApp({isPro: true}), DCA_INPUT);
+  await openResult(await launchApp({isPro: true}), DCA_PARAMETERS);
 
   expect(queryCurrentValue()).toHaveTextContent('$1,350.00');
   expect(screen.getByLabelText('Invested: $400.00')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import {launchApp, restartApp} from '../support/app';
-import {DCA_INPUT, openResult, setBillingOutcome} from '../support/flows';
+import {DCA_PARAMETERS, openResult, setBillingOutcome} from '../support/flows';
 import {
   advanceClock,
   advanceTimers,
@@ -121,7 +121,7 @@ describe('after two results', () => {
 
   test('there is no prompt over the Paywall', async () => {
     await dispatchEvent(services.billing.grantPurchase);
-    await openResult(services, DCA_INPUT);
+    await openResult(services, DCA_PARAMETERS);
     await setBillingOutcome(services, 'refunded');
 
     await pressButton('Edit inputs');

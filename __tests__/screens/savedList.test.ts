@@ -22,7 +22,7 @@ import {
   queryScenarioRows,
 } from '../support/queries';
 
-const CHANGE_FAILED = 'Couldn’t store that change. Try again.';
+const WRITE_ERROR_MESSAGE = 'Couldn’t store that change. Try again.';
 
 let services;
 
@@ -32,12 +32,18 @@ beforeEach(async () => {
   services = await launchApp();
 });
 
-test('the empty state leads to Calculate', async () => {
-  await openTab('Saved');
-  expect(screen.getByText('No saved scenarios yet')).toBeOnTheScreen();
+describe('the empty state', () => {
+  beforeEach(() => openTab('Saved'));
 
-  await pressButton('Calculate');
-  expect(screen.getByRole('tab', {name: 'Calculate'})).toBeSelected();
+  test('shows "No saved scenarios yet"', () => {
+    expect(screen.getByText('No saved scenarios yet')).toBeOnTheScreen();
+  });
+
+  test('has a button that opens Calculate', async () => {
+    await pressButton('Calculate');
+
+    expect(screen.getByRole('tab', {name: 'Calculate'})).toBeSelected();
+  });
 });
 
 describe('with one scenario', () => {
@@ -57,10 +63,13 @@ describe('with one scenario', () => {
     ]);
   });
 
-  test('the count is shown only without Pro', async () => {
+  test('the count is 1/10', () => {
     expect(screen.getByText('1/10')).toBeOnTheScreen();
+  });
 
+  test('the count is hidden with Pro', async () => {
     await dispatchEvent(services.billing.grantPurchase);
+
     expect(screen.queryByText('1/10')).toBeNull();
   });
 
@@ -98,7 +107,7 @@ describe('with one scenario', () => {
 
     await renameScenario('Apple since 2015', 'First salary');
 
-    expect(listAlerts()).toEqual([CHANGE_FAILED]);
+    expect(listAlerts()).toEqual([WRITE_ERROR_MESSAGE]);
     expect(screen.getByLabelText('Scenario name')).toHaveDisplayValue(
       'First salary',
     );
@@ -123,7 +132,7 @@ describe('with one scenario', () => {
 
     await deleteScenario('Apple since 2015');
 
-    expect(listAlerts()).toEqual([CHANGE_FAILED]);
+    expect(listAlerts()).toEqual([WRITE_ERROR_MESSAGE]);
     expect(queryScenarioRows()).toHaveLength(1);
   });
 

@@ -2,8 +2,8 @@ import {screen} from '@testing-library/react-native';
 import {SLOW_RESPONSE_DELAY_MS} from '../../dev/fakes/fakeNetwork';
 import {launchApp, restartApp, resumeAppAt} from '../support/app';
 import {
-  COMPARE_INPUT,
-  DCA_INPUT,
+  COMPARE_PARAMETERS,
+  DCA_PARAMETERS,
   deleteScenario,
   pullToRefresh,
   renameScenario,
@@ -144,7 +144,7 @@ describe('after Apple rises from 100 to 110', () => {
       expect(listRowTexts(APPLE_TITLE)).toContain('$5,500.00');
     });
 
-    test('only the failed row says so', () => {
+    test('only the failed row shows an error', () => {
       expect(
         listRowTexts('Couldn’t update. Prices as of Jan 7, 2027'),
       ).toContain('Coca-Cola since 2015');
@@ -162,7 +162,7 @@ describe('after Apple rises from 100 to 110', () => {
 
 test('a refresh makes one request for each distinct symbol', async () => {
   await saveScenario(services, {assets: 'AAPL'});
-  await saveScenario(services, {...DCA_INPUT, assets: 'AAPL'});
+  await saveScenario(services, {...DCA_PARAMETERS, assets: 'AAPL'});
   await saveScenario(services, {kind: 'compare', assets: 'AAPL,KO'});
   await saveScenario(services, {assets: 'KO'});
   advanceClock({hours: 2});
@@ -172,8 +172,8 @@ test('a refresh makes one request for each distinct symbol', async () => {
   expect(paths.sort()).toEqual(['/prices?symbol=AAPL', '/prices?symbol=KO']);
 });
 
-test('a comparison follows the asset that led when it was saved', async () => {
-  await saveScenario(services, COMPARE_INPUT);
+test('a comparison tracks the asset that ranked first when it was saved', async () => {
+  await saveScenario(services, COMPARE_PARAMETERS);
   services.api.setHistory(addCloses(BITCOIN, {'2027-01-08': 600}));
   await openTab('Saved');
 

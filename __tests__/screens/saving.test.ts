@@ -44,15 +44,22 @@ test('Save confirms, and its button becomes "Saved"', async () => {
   expect(getButton('Saved')).toBeOnTheScreen();
 });
 
-test('saving the same inputs twice makes one scenario', async () => {
-  await saveScenario(services);
-  await openResult(services);
+describe('a second save of the same inputs', () => {
+  beforeEach(async () => {
+    await saveScenario(services);
+    await openResult(services);
+    await pressButton('Saved');
+  });
 
-  await pressButton('Saved');
+  test('shows a notice', () => {
+    expect(listAlerts()).toEqual(['This scenario is already saved']);
+  });
 
-  expect(listAlerts()).toEqual(['This scenario is already saved']);
-  await returnToSavedTab();
-  expect(queryScenarioRows()).toHaveLength(1);
+  test('adds no scenario', async () => {
+    await returnToSavedTab();
+
+    expect(queryScenarioRows()).toHaveLength(1);
+  });
 });
 
 test('a comparison of the same assets in another order is already saved', async () => {
@@ -73,7 +80,7 @@ describe('a double tap on Save', () => {
     expect(queryScenarioRows()).toHaveLength(1);
   });
 
-  test('takes the last free slot without opening the Paywall', async () => {
+  test('saves the tenth scenario without opening the Paywall', async () => {
     await saveScenarios(services, 9);
     await openResult(services);
 

@@ -42,7 +42,7 @@ describe('an hourly rate of 50', () => {
     expect(getButton('Hourly rate Not set')).toBeOnTheScreen();
   });
 
-  test('is not replaced by an invalid rate', async () => {
+  test('edited to 0 shows an error', async () => {
     await editRate('0');
 
     await pressButton('Save rate');
@@ -50,7 +50,14 @@ describe('an hourly rate of 50', () => {
     expect(listAlerts()).toEqual([
       'Enter a rate greater than 0, up to 10,000,000',
     ]);
+  });
+
+  test('is not replaced by an invalid rate', async () => {
+    await editRate('0');
+
+    await pressButton('Save rate');
     await pressButton('Close');
+
     expect(getButton('Hourly rate $50')).toBeOnTheScreen();
   });
 
@@ -136,7 +143,10 @@ test('the disclaimer opens from its row', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the version and the data source are listed', () => {
+test('the version has its build number', () => {
   expect(listRowTexts('Version')).toEqual(['Version', '1.0.0 (1)']);
+});
+
+test('the data source is linked', () => {
   expect(screen.getByRole('link', {name: /Tiingo/})).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {launchApp, restartApp} from '../support/app';
 import {
-  COMPARE_INPUT,
-  DCA_INPUT,
+  COMPARE_PARAMETERS,
+  DCA_PARAMETERS,
   layOutShareCard,
   openResult,
   openSharePreview,
@@ -31,7 +31,7 @@ const KINDS = [
   },
   {
     kind: 'dca',
-    parameters: DCA_INPUT,
+    parameters: DCA_PARAMETERS,
     value: '$1,350.00',
     hiddenText:
       'What if I had invested monthly in Apple (AAPL) from Jan 31, 2020 to Apr 30, 2020? As of Jan 7, 2027: +237.5%.',
@@ -41,7 +41,7 @@ const KINDS = [
   },
   {
     kind: 'compare',
-    parameters: COMPARE_INPUT,
+    parameters: COMPARE_PARAMETERS,
     value: '$9,000.00',
     hiddenText:
       'Apple vs Bitcoin. What if I had invested in each of these on Jan 2, 2015? As of Jan 7, 2027, Bitcoin did best: +800.0%.',

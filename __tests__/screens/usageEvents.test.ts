@@ -2,7 +2,7 @@ import {createServices, launchApp, renderApp, restartApp} from '../support/app';
 import {
   buildLink,
   buyPro,
-  DCA_INPUT,
+  DCA_PARAMETERS,
   openResult,
   openSharePreview,
   openUrl,
@@ -41,7 +41,7 @@ async function disableAnalytics() {
 
 describe('during onboarding', () => {
   beforeEach(async () => {
-    services = createServices({initialUrl: buildLink(DCA_INPUT)});
+    services = createServices({initialUrl: buildLink(DCA_PARAMETERS)});
     await renderApp(services);
   });
 

@@ -8,7 +8,7 @@ import {
 } from './interactions';
 
 /** Monthly purchases of Apple at 40, 25, 20 and 50: 13.5 shares, worth $1,350. */
-export const DCA_INPUT = {
+export const DCA_PARAMETERS = {
   kind: 'dca',
   amount: 100,
   frequency: 'monthly',
@@ -16,10 +16,10 @@ export const DCA_INPUT = {
   endDate: '2020-04-30',
 };
 
-export const COMPARE_INPUT = {kind: 'compare', assets: 'AAPL,BTC-USD'};
+export const COMPARE_PARAMETERS = {kind: 'compare', assets: 'AAPL,BTC-USD'};
 
 /** Without `parameters`, the link is for $1,000 in Apple on 2015-01-02. */
-export function buildLink(parameters = {}, baseUrl = 'hindworth://share') {
+export function buildLink(parameters = {}) {
   const query = new URLSearchParams({
     kind: 'lump',
     assets: 'AAPL',
@@ -27,7 +27,7 @@ export function buildLink(parameters = {}, baseUrl = 'hindworth://share') {
     amount: '1000',
     ...parameters,
   });
-  return `${baseUrl}?${query}`;
+  return `hindworth://share?${query}`;
 }
 
 export function openUrl(services, url) {

@@ -1,4 +1,4 @@
-/** The tests' clock starts on Friday 2027-01-08. Values are for $1,000 on 2015-01-02. */
+// The tests' clock starts on Friday 2027-01-08. Values are for $1,000 on 2015-01-02.
 
 /** 50 shares, worth $5,000, with $25 in dividends. */
 export const APPLE = {
@@ -24,7 +24,7 @@ export const BITCOIN = {
 };
 
 /** Two closes: 100 on 2015-01-02, and `latestClose` on 2027-01-07. */
-export function createHistory(symbol, latestClose) {
+export function buildTwoCloseHistory(symbol, latestClose) {
   return {symbol, closes: {'2015-01-02': 100, '2027-01-07': latestClose}};
 }
 
@@ -35,8 +35,8 @@ export function addCloses(history, closes) {
 export const DEFAULT_HISTORIES = [
   APPLE,
   BITCOIN,
-  createHistory('NVDA', 700),
-  createHistory('SPY', 300),
-  createHistory('KO', 150),
-  createHistory('PTON', 20),
+  buildTwoCloseHistory('NVDA', 700),
+  buildTwoCloseHistory('SPY', 300),
+  buildTwoCloseHistory('KO', 150),
+  buildTwoCloseHistory('PTON', 20),
 ];

@@ -4,7 +4,7 @@ import {
   buildLink,
   chooseAsset,
   chooseDate,
-  DCA_INPUT,
+  DCA_PARAMETERS,
   openResult,
   openScenario,
   openSharePreview,
@@ -74,7 +74,7 @@ test('a link fills the form with the date that it names', async () => {
 test('a weekly purchase keeps its weekday when daylight saving time ends', async () => {
   const services = await launchApp({histories: [HISTORY], isPro: true});
   await openResult(services, {
-    ...DCA_INPUT,
+    ...DCA_PARAMETERS,
     frequency: 'weekly',
     startDate: '2024-10-28',
     endDate: '2024-11-10',

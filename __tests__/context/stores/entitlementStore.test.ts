@@ -2,7 +2,7 @@ import {loadEntitlementStore} from '@context/stores/entitlementStore';
 import {createFakeBilling} from '../../../dev/fakes/fakeBilling';
 import {createFakeClock} from '../../../dev/fakes/fakeClock';
 import {createMemoryStore} from '../../../dev/fakes/memoryStore';
-import {deferNextCall, flushPromises} from '../../support/domainAsync';
+import {deferNextCall, flushPromises} from '../../support/promises';
 import {NOW} from '../../support/domainBuilders';
 
 const OWNED = {status: 'owned', transactionId: 'transaction-1'};
@@ -24,7 +24,7 @@ function isPro() {
   return store.getState().entitlement.isPro;
 }
 
-/** Returns the function that completes the verification with an answer. */
+/** Returns the function that completes the verification with `ownership`. */
 function startVerification() {
   const resolveCall = deferNextCall(billing, 'isPro');
   const verification = actions.verifyEntitlement();

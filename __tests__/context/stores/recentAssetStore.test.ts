@@ -1,6 +1,6 @@
 import {loadRecentAssetStore} from '@context/stores/recentAssetStore';
 import {createMemoryStore} from '../../../dev/fakes/memoryStore';
-import {flushPromises} from '../../support/domainAsync';
+import {flushPromises} from '../../support/promises';
 import {buildAsset} from '../../support/domainBuilders';
 
 test('recent assets keep their order after a restart', async () => {

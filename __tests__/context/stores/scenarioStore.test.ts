@@ -3,8 +3,8 @@ import {loadScenarioStore} from '@context/stores/scenarioStore';
 import {createMemoryStore} from '../../../dev/fakes/memoryStore';
 import {buildScenario} from '../../support/domainBuilders';
 
-const FREE = {isLimited: true};
-const PRO = {isLimited: false};
+const FREE_TIER = {isLimited: true};
+const PRO_TIER = {isLimited: false};
 const VALUATIONS = new Map([['1', {lastValue: 1600}]]);
 
 let userStore;
@@ -19,7 +19,7 @@ function buildNumberedScenario(number, overrides = {}) {
 function addScenarios(scenarioCount) {
   return Promise.all(
     range(1, scenarioCount + 1).map(number =>
-      actions.addScenario(buildNumberedScenario(number), PRO),
+      actions.addScenario(buildNumberedScenario(number), PRO_TIER),
     ),
   );
 }
@@ -36,7 +36,7 @@ beforeEach(async () => {
 
 describe('saving', () => {
   test('a scenario is unchanged after a restart', async () => {
-    await actions.addScenario(buildScenario(), FREE);
+    await actions.addScenario(buildScenario(), FREE_TIER);
 
     expect((await reloadState()).scenarios).toEqual([buildScenario()]);
   });
@@ -44,7 +44,10 @@ describe('saving', () => {
   test('scenarios are listed newest first', async () => {
     for (const day of [2, 3, 1]) {
       const createdAt = `2027-01-0${day}T10:00:00.000Z`;
-      await actions.addScenario(buildNumberedScenario(day, {createdAt}), FREE);
+      await actions.addScenario(
+        buildNumberedScenario(day, {createdAt}),
+        FREE_TIER,
+      );
     }
 
     const expected = [{id: '3'}, {id: '2'}, {id: '1'}];
@@ -54,7 +57,7 @@ describe('saving', () => {
 
   test('two concurrent saves of the same inputs store one scenario', async () => {
     const outcomes = await Promise.all(
-      ['1', '2'].map(id => actions.addScenario(buildScenario({id}), FREE)),
+      ['1', '2'].map(id => actions.addScenario(buildScenario({id}), FREE_TIER)),
     );
 
     expect(outcomes).toEqual(['added', 'duplicate']);
@@ -66,7 +69,7 @@ describe('saving', () => {
 
     const outcomes = await Promise.all(
       [10, 11].map(number =>
-        actions.addScenario(buildNumberedScenario(number), FREE),
+        actions.addScenario(buildNumberedScenario(number), FREE_TIER),
       ),
     );
 
@@ -77,7 +80,7 @@ describe('saving', () => {
   test('a duplicate at the free limit is reported as a duplicate', async () => {
     await addScenarios(10);
 
-    expect(await actions.addScenario(buildNumberedScenario(1), FREE)).toBe(
+    expect(await actions.addScenario(buildNumberedScenario(1), FREE_TIER)).toBe(
       'duplicate',
     );
   });
@@ -85,7 +88,7 @@ describe('saving', () => {
   test('Pro has no limit', async () => {
     await addScenarios(10);
 
-    expect(await actions.addScenario(buildNumberedScenario(11), PRO)).toBe(
+    expect(await actions.addScenario(buildNumberedScenario(11), PRO_TIER)).toBe(
       'added',
     );
   });
@@ -124,7 +127,7 @@ describe('valuations', () => {
 
   test('are not undone by a concurrent save', async () => {
     await Promise.all([
-      actions.addScenario(buildNumberedScenario(2), FREE),
+      actions.addScenario(buildNumberedScenario(2), FREE_TIER),
       actions.applyValuations(VALUATIONS),
     ]);
 
@@ -142,7 +145,7 @@ describe('when storage rejects writes', () => {
   });
 
   test.each([
-    ['save', () => actions.addScenario(buildNumberedScenario(2), FREE)],
+    ['save', () => actions.addScenario(buildNumberedScenario(2), FREE_TIER)],
     ['rename', () => actions.renameScenario('1', 'Renamed')],
     ['delete', () => actions.deleteScenario('1')],
   ])('a %s rejects and changes nothing', async (_name, runAction) => {
@@ -184,7 +187,7 @@ describe.each([
   test('is kept through later changes', async () => {
     const {addScenario, deleteScenario} = await reloadState();
 
-    await addScenario(buildNumberedScenario(2), FREE);
+    await addScenario(buildNumberedScenario(2), FREE_TIER);
     await deleteScenario('1');
 
     expect(userStore.entries.get('scenario:9')).toBe(text);

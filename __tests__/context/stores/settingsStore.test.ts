@@ -1,7 +1,7 @@
 import {loadSettingsStore} from '@context/stores/settingsStore';
 import {readSettings} from '@db/queries/settingsQueries';
 import {createMemoryStore} from '../../../dev/fakes/memoryStore';
-import {flushPromises} from '../../support/domainAsync';
+import {flushPromises} from '../../support/promises';
 
 test('two changes in one tick are both stored', async () => {
   const userStore = createMemoryStore();
