@@ -1,5 +1,5 @@
 import type {AppDriver} from '../dev/playwright/AppDriver';
-import {LUMP_SUM} from '../dev/playwright/questions';
+import {LUMP_SUM} from '../dev/playwright/linkParameters';
 import {formatAppleValue} from './support/expectedValues';
 import {expect, test} from './support/fixtures';
 
@@ -7,11 +7,7 @@ const CACHE_BANNER = 'Prices as of Jan 7, 2027';
 
 async function reopenResultOffline(app: AppDriver) {
   await app.openResult(LUMP_SUM);
-  await expect
-    .poll(() =>
-      app.page.evaluate(() => window.previewServices.cacheStore.getAllKeys()),
-    )
-    .toContain('priceIndex');
+  await app.waitForPriceCache();
   await app.openResult(LUMP_SUM, {network: 'offline'});
 }
 
@@ -36,7 +32,7 @@ test('reconnecting replaces "Needs connection" with the result', async ({
   app,
 }) => {
   await app.launch({
-    question: LUMP_SUM,
+    parameters: LUMP_SUM,
     recentSymbols: ['AAPL'],
     network: 'offline',
   });

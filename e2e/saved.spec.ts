@@ -1,5 +1,5 @@
 import type {AppDriver} from '../dev/playwright/AppDriver';
-import {LUMP_SUM} from '../dev/playwright/questions';
+import {LUMP_SUM} from '../dev/playwright/linkParameters';
 import {formatAppleValue} from './support/expectedValues';
 import {expect, test} from './support/fixtures';
 

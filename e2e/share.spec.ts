@@ -1,9 +1,9 @@
 import type {AppDriver} from '../dev/playwright/AppDriver';
-import {LUMP_SUM} from '../dev/playwright/questions';
+import {LUMP_SUM} from '../dev/playwright/linkParameters';
 import {expect, SERVER_URL, test} from './support/fixtures';
 
 // Not the form's default amount, so that a recipient can have it only from the link.
-const QUESTION = {...LUMP_SUM, amount: 2500};
+const LINK_PARAMETERS = {...LUMP_SUM, amount: 2500};
 
 async function shareResult(app: AppDriver) {
   await app.pressControl('Share');
@@ -12,7 +12,7 @@ async function shareResult(app: AppDriver) {
   return app.readSharedContent();
 }
 
-test.beforeEach(({app}) => app.openResult(QUESTION));
+test.beforeEach(({app}) => app.openResult(LINK_PARAMETERS));
 
 test('Share gives a 1080 × 1350 PNG that is not blank', async ({app, page}) => {
   const {png} = await shareResult(app);

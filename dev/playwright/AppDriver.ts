@@ -1,12 +1,12 @@
-import type {Locator, Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 import type {NetworkCondition} from '../fakes/fakeNetwork';
 import {openPreview, type OpenPreviewOptions} from './openPreview';
-import {buildSharePath, type Question} from './questions';
+import {buildSharePath, type LinkParameters} from './linkParameters';
 import {buildUserEntries, type UserData} from './userData';
 
 export interface LaunchOptions extends OpenPreviewOptions, UserData {
   /** Pre-fills a form, as the initial link. */
-  question?: Partial<Question>;
+  parameters?: Partial<LinkParameters>;
 }
 
 /** A string matches the whole text. */
@@ -19,7 +19,7 @@ export class AppDriver {
   constructor(readonly page: Page) {}
 
   async launch({
-    question,
+    parameters,
     settings,
     recentSymbols,
     scenarios,
@@ -27,7 +27,7 @@ export class AppDriver {
   }: LaunchOptions = {}): Promise<void> {
     const {isPro} = options;
     await openPreview(this.page, {
-      path: question && buildSharePath(question),
+      path: parameters && buildSharePath(parameters),
       userEntries: await buildUserEntries({
         settings,
         isPro,
@@ -81,7 +81,7 @@ export class AppDriver {
     await this.page.getByRole('tab', {name}).click();
   }
 
-  /** The previous list stays under the "Results" heading until the search ends. */
+  /** Known matches can appear under "Results" before the search ends. */
   async searchAssets(query: string): Promise<void> {
     await this.getField('Name or ticker').fill(query);
     await this.getText('Results').waitFor();
@@ -105,11 +105,14 @@ export class AppDriver {
     await this.getSheet().waitFor({state: 'detached'});
   }
 
-  /** Launches with `question`, submits its form and waits for the chart. */
-  async openResult(question: Question, options?: LaunchOptions): Promise<void> {
-    await this.launch({question, ...options});
+  /** Launches with `parameters`, submits its form and waits for the chart. */
+  async openResult(
+    parameters: LinkParameters,
+    options?: LaunchOptions,
+  ): Promise<void> {
+    await this.launch({parameters, ...options});
     await this.pressControl(
-      question.kind === 'compare' ? 'Compare' : 'Calculate',
+      parameters.kind === 'compare' ? 'Compare' : 'Calculate',
     );
     await this.getChart().locator('svg').waitFor();
   }
@@ -140,6 +143,16 @@ export class AppDriver {
       value => window.previewServices.network.setCondition(value),
       condition,
     );
+  }
+
+  async waitForPriceCache(): Promise<void> {
+    await expect
+      .poll(() =>
+        this.page.evaluate(() =>
+          window.previewServices.cacheStore.getAllKeys(),
+        ),
+      )
+      .toContain('priceIndex');
   }
 
   /** Waits for the share sheet, and returns what it received. */

@@ -38,7 +38,7 @@ export async function installRenderCounters(page: Page): Promise<void> {
 }
 
 /** Returns the counts since the previous call, and resets them. */
-export function takeRenderCounts(page: Page): Promise<RenderCounts> {
+export function readAndResetRenderCounts(page: Page): Promise<RenderCounts> {
   return page.evaluate(() => {
     const counts = window.renderCounts;
     window.renderCounts = {commitCount: 0, pathWriteCount: 0};
@@ -50,5 +50,5 @@ export function takeRenderCounts(page: Page): Promise<RenderCounts> {
 export async function waitForRenderIdle(page: Page): Promise<void> {
   do {
     await page.waitForTimeout(IDLE_INTERVAL_MS);
-  } while ((await takeRenderCounts(page)).commitCount > 0);
+  } while ((await readAndResetRenderCounts(page)).commitCount > 0);
 }

@@ -11,9 +11,9 @@ import {DEFAULT_SETTINGS, type Settings} from '@domain/settings';
 import {SAMPLE_NOW} from '../fakes/fakeClock';
 import {createMemoryStore} from '../fakes/memoryStore';
 import {createFakeApi} from '../servers/fakeApi';
-import type {Question} from './questions';
+import type {LinkParameters} from './linkParameters';
 
-export interface SavedQuestion extends Question {
+export interface SeededScenario extends LinkParameters {
   title: string;
   /** Defaults to the current value. */
   savedValue?: number;
@@ -25,13 +25,16 @@ export interface UserData {
   isPro?: boolean;
   recentSymbols?: string[];
   /** In list order, each valued at `SAMPLE_NOW`. */
-  scenarios?: SavedQuestion[];
+  scenarios?: SeededScenario[];
 }
 
 interface SampleData {
   asset: Asset;
   history: PriceHistory;
 }
+
+/** Two hours after the seeded scenarios were valued. */
+export const STALE_NOW = '2027-01-08T12:00:00Z';
 
 const api = createApiClient('https://api.hindworth.test', createFakeApi());
 const samplesBySymbol = new Map<string, SampleData>();
@@ -46,13 +49,13 @@ async function loadSample(symbol: string): Promise<SampleData> {
 }
 
 async function buildScenario(
-  {title, savedValue, ...question}: SavedQuestion,
+  {title, savedValue, ...parameters}: SeededScenario,
   index: number,
 ): Promise<Scenario> {
-  const samples = await Promise.all(question.assets.map(loadSample));
+  const samples = await Promise.all(parameters.assets.map(loadSample));
   const assets = samples.map(sample => sample.asset);
   const histories = samples.map(sample => sample.history);
-  const input = {endDate: null, frequency: null, ...question, assets};
+  const input = {endDate: null, frequency: null, ...parameters, assets};
   const result = calculateScenario(input, histories, SAMPLE_NOW.slice(0, 10));
   if (result.status !== 'ready') {
     throw new Error(`The scenario "${title}" has invalid dates`);
@@ -84,8 +87,8 @@ export async function buildUserEntries({
     store,
     recentSamples.map(sample => sample.asset),
   );
-  for (const [index, question] of scenarios.entries()) {
-    await writeScenario(store, await buildScenario(question, index));
+  for (const [index, parameters] of scenarios.entries()) {
+    await writeScenario(store, await buildScenario(parameters, index));
   }
   return Object.fromEntries(store.entries);
 }

@@ -13,7 +13,7 @@ const NETWORK_LABELS: Record<NetworkCondition, string> = {
   timeout: 'Timeout',
   notFound: 'Not found (404)',
   rateLimited: 'Rate limited (429)',
-  serverError: 'Server error (500)',
+  serverError: 'Server error (502)',
 };
 
 const BILLING_LABELS: Record<BillingOutcome, string> = {

@@ -9,7 +9,7 @@ import {
   DCA,
   FIVE_ASSETS,
   LUMP_SUM,
-} from '../../dev/playwright/questions';
+} from '../../dev/playwright/linkParameters';
 import {ALL_STATES, MAIN_STATES} from '../states';
 import {SHARE_CARD_STATES} from '../states/resultStates';
 import {enterState} from '../states/screenState';
@@ -62,7 +62,7 @@ for (const {
       if (state.isKeyboardOpen) {
         await emulateKeyboard(page, keyboardHeight);
       }
-      const stateText = app.getText(state.text).last();
+      const stateText = app.getText(state.expectedText).last();
       await stateText.scrollIntoViewIfNeeded();
       await page.screenshot({path: `${OUTPUT_DIRECTORY}/${title}.png`});
       await expect(stateText).toBeInViewport();

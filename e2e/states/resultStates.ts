@@ -4,7 +4,7 @@ import {
   LOSS,
   LUMP_SUM,
   TWO_ASSETS,
-} from '../../dev/playwright/questions';
+} from '../../dev/playwright/linkParameters';
 import {
   DARK,
   LARGEST_COMPARISON,
@@ -24,7 +24,7 @@ import {
 const DEFAULTS = {
   isPro: true,
   settings: {hourlyRate: 50},
-  question: LUMP_SUM,
+  parameters: LUMP_SUM,
   networkUrlFilter: '/prices',
 };
 const NO_RATE = {settings: {hourlyRate: null}};
@@ -39,134 +39,150 @@ const CALCULATE_THEN_DISCONNECT = [
 export const RESULT_STATES = {
   ...defineStates(
     'result',
-    {...DEFAULTS, steps: ['Calculate'], text: 'Worth today'},
+    {...DEFAULTS, steps: ['Calculate'], expectedText: 'Worth today'},
     {
       gain: {},
       'gain-footer': {
         steps: ['Calculate', waitForText(/^Same money/)],
-        text: /not financial advice/,
+        expectedText: /not financial advice/,
       },
-      loss: {question: LOSS},
-      dca: {question: DCA},
-      'dca-footer': {question: DCA, text: 'All at once'},
+      loss: {parameters: LOSS},
+      dca: {parameters: DCA},
+      'dca-footer': {parameters: DCA, expectedText: 'All at once'},
       'dca-scrubbing': {
-        question: DCA,
+        parameters: DCA,
         steps: ['Calculate', scrubChart],
-        text: 'Jan 2016',
+        expectedText: 'Jan 2016',
       },
-      'one-year': {steps: ['Calculate', /^1Y/], text: 'Max'},
+      'one-year': {steps: ['Calculate', /^1Y/], expectedText: 'Max'},
       'log-scale': {
-        question: LARGEST_VALUE,
+        parameters: LARGEST_VALUE,
         steps: ['Calculate', 'Log scale'],
-        text: 'Log',
+        expectedText: 'Log',
       },
       'no-change': {
-        question: {
+        parameters: {
           ...LUMP_SUM,
           assets: ['NVDA'],
           startDate: '2025-05-30',
         },
-        text: /^\$0\.00 \(/,
+        expectedText: /^\$0\.00 \(/,
       },
-      'one-point': {question: {...LUMP_SUM, startDate: '2027-01-07'}},
-      'no-rate': {...NO_RATE, text: 'See this gain as time at work'},
+      'one-point': {parameters: {...LUMP_SUM, startDate: '2027-01-07'}},
+      'no-rate': {...NO_RATE, expectedText: 'See this gain as time at work'},
       'rate-sheet': {
         ...NO_RATE,
         steps: ['Calculate', /^Set your hourly rate/],
         isKeyboardOpen: true,
-        text: 'Save rate',
+        expectedText: 'Save rate',
       },
       'no-exchange-rate': {
         settings: {rateCurrency: 'EUR'},
         network: 'serverError',
         networkUrlFilter: '/fx',
-        text: 'No exchange rate for EUR',
+        expectedText: 'No exchange rate for EUR',
       },
       'no-benchmark': {
         network: 'serverError',
         networkUrlFilter: 'SPY',
-        text: /not financial advice/,
+        expectedText: /not financial advice/,
       },
-      loading: {network: 'timeout', text: 'Edit inputs'},
+      loading: {network: 'timeout', expectedText: 'Edit inputs'},
       cached: {
-        question: LOSS,
+        parameters: LOSS,
         now: '2027-02-01T10:00:00Z',
         steps: CALCULATE_THEN_DISCONNECT,
-        text: /^Prices as of/,
+        expectedText: /^Prices as of/,
       },
       'cached-with-error': {
         steps: [
-          ...CALCULATE_THEN_DISCONNECT,
-          'Retry',
-          setNetwork('serverError'),
-          'Retry',
+          app => app.waitForPriceCache(),
+          app =>
+            app.openResult(LUMP_SUM, {...DEFAULTS, network: 'serverError'}),
         ],
-        text: /^We couldn’t get prices/,
+        expectedText: /^We couldn’t get prices/,
       },
-      'needs-connection': {network: 'offline', text: 'Needs connection'},
-      'not-found': {network: 'notFound', text: 'No prices found'},
-      'rate-limited': {network: 'rateLimited', text: 'Too many requests'},
-      timeout: {network: 'timeout', text: 'That took too long'},
-      'server-error': {network: 'serverError', text: 'Something went wrong'},
+      'needs-connection': {
+        network: 'offline',
+        expectedText: 'Needs connection',
+      },
+      'not-found': {network: 'notFound', expectedText: 'No prices found'},
+      'rate-limited': {
+        network: 'rateLimited',
+        expectedText: 'Too many requests',
+      },
+      timeout: {network: 'timeout', expectedText: 'That took too long'},
+      'server-error': {
+        network: 'serverError',
+        expectedText: 'Something went wrong',
+      },
       // The form reports this error itself when the history arrives before Calculate is pressed.
       'no-close-yet': {
         now: '2027-01-10T10:00:00Z',
-        question: {...LUMP_SUM, startDate: '2027-01-09'},
+        parameters: {...LUMP_SUM, startDate: '2027-01-09'},
         network: 'offline',
         steps: [
           'Calculate',
           waitForText('Needs connection'),
           setNetwork('online'),
         ],
-        text: 'Try another date',
+        expectedText: 'Try another date',
       },
       delisted: {
-        question: {...LUMP_SUM, assets: ['TWTR']},
-        text: 'Worth on Oct 27, 2022',
+        parameters: {...LUMP_SUM, assets: ['TWTR']},
+        expectedText: 'Worth on Oct 27, 2022',
       },
-      'largest-value': {question: LARGEST_VALUE},
+      'largest-value': {parameters: LARGEST_VALUE},
       'largest-value-footer': {
-        question: LARGEST_VALUE,
-        text: /not financial advice/,
+        parameters: LARGEST_VALUE,
+        expectedText: /not financial advice/,
       },
       'sub-cent-price': {
-        question: {...DCA, assets: ['SHIB-USD'], startDate: '2022-01-03'},
-        text: 'Average cost',
+        parameters: {...DCA, assets: ['SHIB-USD'], startDate: '2022-01-03'},
+        expectedText: 'Average cost',
       },
-      'long-name': {question: LONG_NAME},
+      'long-name': {parameters: LONG_NAME},
       saved: {
         steps: ['Calculate', 'Save'],
-        text: 'Added to your saved scenarios',
+        expectedText: 'Added to your saved scenarios',
       },
       'already-saved': {
         steps: ['Calculate', 'Save', 'Saved'],
-        text: 'This scenario is already saved',
+        expectedText: 'This scenario is already saved',
       },
       'save-failed': {
         steps: ['Calculate', waitForText('Invested'), rejectUserWrites, 'Save'],
-        text: /^Couldn’t save/,
+        expectedText: /^Couldn’t save/,
       },
       dark: DARK,
-      spanish: {...SPANISH, steps: ['Calcular'], text: 'Invertido'},
+      spanish: {...SPANISH, steps: ['Calcular'], expectedText: 'Invertido'},
     },
   ),
 
   ...defineStates(
     'details',
-    {...DEFAULTS, steps: ['Calculate', OPEN_DETAILS], text: 'Export as CSV'},
+    {
+      ...DEFAULTS,
+      steps: ['Calculate', OPEN_DETAILS],
+      expectedText: 'Export as CSV',
+    },
     {
       lump: {},
-      dca: {question: DCA},
-      ledger: {question: DCA, text: 'Mar 4, 2016'},
-      comparison: {question: TWO_ASSETS, steps: ['Compare', OPEN_DETAILS]},
-      'largest-value': {question: LARGEST_VALUE},
+      dca: {parameters: DCA},
+      ledger: {parameters: DCA, expectedText: 'Mar 4, 2016'},
+      comparison: {parameters: TWO_ASSETS, steps: ['Compare', OPEN_DETAILS]},
+      'largest-value': {parameters: LARGEST_VALUE},
       'export-failed': {
         faults: {'shareSheet.shareCsv': 'reject'},
         steps: ['Calculate', OPEN_DETAILS, 'Export as CSV'],
-        text: /^Couldn’t export/,
+        expectedText: /^Couldn’t export/,
       },
       dark: DARK,
-      spanish: {...SPANISH, steps: ['Calcular', /^Cómo se/], text: /CSV/},
+      spanish: {
+        ...SPANISH,
+        steps: ['Calcular', /^Cómo se/],
+        expectedText: /CSV/,
+      },
     },
   ),
 
@@ -174,33 +190,33 @@ export const RESULT_STATES = {
     'comparison',
     {
       ...DEFAULTS,
-      question: FIVE_ASSETS,
+      parameters: FIVE_ASSETS,
       steps: ['Compare'],
-      text: /came out ahead$/,
+      expectedText: /came out ahead$/,
     },
     {
-      'two-assets': {question: TWO_ASSETS},
+      'two-assets': {parameters: TWO_ASSETS},
       'five-assets': {},
-      footer: {text: 'Worst drop on the way'},
+      footer: {expectedText: 'Worst drop on the way'},
       scrubbing: {steps: ['Compare', scrubChart]},
       'all-losses': {
-        question: {
+        parameters: {
           ...TWO_ASSETS,
           assets: ['PTON', 'SHIB-USD'],
           startDate: '2021-11-01',
         },
-        text: /lost the least$/,
+        expectedText: /lost the least$/,
       },
-      loading: {network: 'timeout', text: 'Edit inputs'},
+      loading: {network: 'timeout', expectedText: 'Edit inputs'},
       'asset-failed': {
         network: 'serverError',
         networkUrlFilter: 'symbol=NVDA',
-        text: /prices for NVDA/,
+        expectedText: /prices for NVDA/,
       },
-      'largest-value': {question: LARGEST_COMPARISON},
-      'long-name': {question: LONG_NAME_COMPARISON},
+      'largest-value': {parameters: LARGEST_COMPARISON},
+      'long-name': {parameters: LONG_NAME_COMPARISON},
       dark: DARK,
-      spanish: {...SPANISH, steps: ['Comparar'], text: /^Máx/},
+      spanish: {...SPANISH, steps: ['Comparar'], expectedText: /^Máx/},
     },
   ),
 };
@@ -208,7 +224,7 @@ export const RESULT_STATES = {
 const SHARE_DEFAULTS = {
   ...DEFAULTS,
   steps: ['Calculate', 'Share'],
-  text: 'What if I had invested',
+  expectedText: 'What if I had invested',
 };
 const SHARE_COMPARISON = ['Compare', 'Share'];
 const CAPTURE_CARD = [
@@ -221,26 +237,29 @@ const CAPTURE_CARD = [
 /** The states of the Share screen that each give a different picture. */
 export const SHARE_CARD_STATES = defineStates('share', SHARE_DEFAULTS, {
   lump: {},
-  dca: {question: DCA},
-  'two-assets': {question: TWO_ASSETS, steps: SHARE_COMPARISON},
-  'five-assets': {question: FIVE_ASSETS, steps: SHARE_COMPARISON},
-  loss: {question: LOSS},
+  dca: {parameters: DCA},
+  'two-assets': {parameters: TWO_ASSETS, steps: SHARE_COMPARISON},
+  'five-assets': {parameters: FIVE_ASSETS, steps: SHARE_COMPARISON},
+  loss: {parameters: LOSS},
   'amount-hidden': AMOUNT_HIDDEN,
   'comparison-amount-hidden': {
     ...AMOUNT_HIDDEN,
-    question: FIVE_ASSETS,
+    parameters: FIVE_ASSETS,
     steps: SHARE_COMPARISON,
   },
   'exact-work-time': {settings: {isShareWorkTimeExact: true}},
   'no-rate': NO_RATE,
-  'largest-value': {question: LARGEST_VALUE},
-  'largest-comparison': {question: LARGEST_COMPARISON, steps: SHARE_COMPARISON},
-  'long-name': {question: LONG_NAME},
+  'largest-value': {parameters: LARGEST_VALUE},
+  'largest-comparison': {
+    parameters: LARGEST_COMPARISON,
+    steps: SHARE_COMPARISON,
+  },
+  'long-name': {parameters: LONG_NAME},
   dark: DARK,
   spanish: {
     ...SPANISH,
     steps: ['Calcular', 'Compartir'],
-    text: /hubiera invertido/,
+    expectedText: /hubiera invertido/,
   },
 });
 
@@ -251,7 +270,7 @@ export const SHARE_CAPTURE_STATES = defineStates(
     capturing: {faults: {'viewCapture.capturePng': 'hang'}},
     'capture-failed': {
       faults: {'viewCapture.capturePng': 'reject'},
-      text: /^Couldn’t get that ready/,
+      expectedText: /^Couldn’t get that ready/,
     },
   },
 );

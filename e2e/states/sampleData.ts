@@ -1,10 +1,12 @@
-import {DCA, LOSS, LUMP_SUM, TWO_ASSETS} from '../../dev/playwright/questions';
+import {
+  DCA,
+  LOSS,
+  LUMP_SUM,
+  TWO_ASSETS,
+} from '../../dev/playwright/linkParameters';
 
 export const DARK = {settings: {appearance: 'dark'}} as const;
 export const SPANISH = {settings: {language: 'es'}} as const;
-
-/** Two hours after the seeded scenarios were valued. */
-export const STALE_NOW = '2027-01-08T12:00:00Z';
 
 export const LONG_NAME = {...LUMP_SUM, assets: ['SAMPLE']};
 export const LONG_NAME_COMPARISON = {...TWO_ASSETS, assets: ['SAMPLE', 'PTON']};
@@ -29,7 +31,7 @@ export const SCENARIOS = [
   {...TWO_ASSETS, title: 'Bitcoin vs NVIDIA'},
 ];
 
-export function listScenarios(count: number) {
+export function buildYearlyScenarios(count: number) {
   return Array.from({length: count}, (_, index) => ({
     ...LUMP_SUM,
     startDate: `${2010 + index}-01-04`,

@@ -1,11 +1,11 @@
+import {STALE_NOW} from '../../dev/playwright/userData';
 import {
   DARK,
   LARGEST_VALUE,
-  listScenarios,
+  buildYearlyScenarios,
   LONG_NAME,
   SCENARIOS,
   SPANISH,
-  STALE_NOW,
 } from './sampleData';
 import {
   defineStates,
@@ -19,40 +19,47 @@ const OPEN_MENU = [OPEN_SAVED, 'Options for Apple since 2015'];
 
 export const SAVED_STATES = defineStates(
   'saved',
-  {scenarios: SCENARIOS, steps: [OPEN_SAVED], text: 'Updated just now'},
+  {scenarios: SCENARIOS, steps: [OPEN_SAVED], expectedText: 'Updated just now'},
   {
     list: {},
-    empty: {scenarios: [], text: 'No saved scenarios yet'},
-    refreshing: {now: STALE_NOW, network: 'timeout', text: 'Updating…'},
+    empty: {scenarios: [], expectedText: 'No saved scenarios yet'},
+    refreshing: {now: STALE_NOW, network: 'timeout', expectedText: 'Updating…'},
     'row-failed': {
       now: STALE_NOW,
       network: 'serverError',
       networkUrlFilter: 'AAPL',
-      text: /^Couldn’t update/,
+      expectedText: /^Couldn’t update/,
     },
-    offline: {now: STALE_NOW, network: 'offline', text: /^Prices as of/},
-    'at-limit': {scenarios: listScenarios(10), text: '10/10'},
+    offline: {
+      now: STALE_NOW,
+      network: 'offline',
+      expectedText: /^Prices as of/,
+    },
+    'at-limit': {scenarios: buildYearlyScenarios(10), expectedText: '10/10'},
     refunded: {
-      scenarios: listScenarios(14),
+      scenarios: buildYearlyScenarios(14),
       isPro: true,
       billing: 'refunded',
-      text: '14/10',
+      expectedText: '14/10',
     },
     pro: {isPro: true},
     swiped: {
       steps: [OPEN_SAVED, app => app.swipeLeft(app.getScenarioRows().first())],
     },
-    menu: {steps: OPEN_MENU, text: 'Rename'},
+    menu: {steps: OPEN_MENU, expectedText: 'Rename'},
     rename: {
       steps: [...OPEN_MENU, 'Rename'],
       isKeyboardOpen: true,
-      text: /^Up to 60/,
+      expectedText: /^Up to 60/,
     },
     'rename-empty': {
       steps: [...OPEN_MENU, 'Rename', fillField('Scenario name', '')],
-      text: 'Enter a name',
+      expectedText: 'Enter a name',
     },
-    undo: {steps: [...OPEN_MENU, 'Delete', waitForSheetToClose], text: 'Undo'},
+    undo: {
+      steps: [...OPEN_MENU, 'Delete', waitForSheetToClose],
+      expectedText: 'Undo',
+    },
     'long-name-and-largest-value': {
       scenarios: [
         {...LARGEST_VALUE, title: 'NVIDIA since 1999', savedValue: 41e9},
@@ -64,6 +71,10 @@ export const SAVED_STATES = defineStates(
       ],
     },
     dark: DARK,
-    spanish: {...SPANISH, steps: [openTab('Guardados')], text: /^Actualizado/},
+    spanish: {
+      ...SPANISH,
+      steps: [openTab('Guardados')],
+      expectedText: /^Actualizado/,
+    },
   },
 );

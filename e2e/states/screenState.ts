@@ -12,7 +12,7 @@ type Step = TextMatcher | ((app: AppDriver) => Promise<unknown>);
 export interface ScreenState extends LaunchOptions {
   steps?: Step[];
   /** Identifies the state. A screenshot scrolls it into view. */
-  text: TextMatcher;
+  expectedText: TextMatcher;
   isKeyboardOpen?: boolean;
 }
 
@@ -38,13 +38,13 @@ export function defineStates(
 
 export async function enterState(
   app: AppDriver,
-  {steps = [], text, ...options}: ScreenState,
+  {steps = [], expectedText, ...options}: ScreenState,
 ) {
   await app.launch(options);
   for (const step of steps) {
     await (typeof step === 'function' ? step(app) : app.pressControl(step));
   }
-  await expect(app.getText(text).last()).toBeVisible();
+  await expect(app.getText(expectedText).last()).toBeVisible();
 }
 
 export function openTab(name: string): Step {

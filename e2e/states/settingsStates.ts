@@ -10,83 +10,112 @@ const RESTORE_PURCHASE = [OPEN_SETTINGS, 'Restore purchase'];
 export const SETTINGS_STATES = {
   ...defineStates(
     'settings',
-    {settings: {hourlyRate: 50}, steps: [OPEN_SETTINGS], text: 'Free plan'},
+    {
+      settings: {hourlyRate: 50},
+      steps: [OPEN_SETTINGS],
+      expectedText: 'Free plan',
+    },
     {
       free: {},
-      pro: {isPro: true, text: 'Everything is unlocked'},
+      pro: {isPro: true, expectedText: 'Everything is unlocked'},
       'payment-pending': {
         billing: 'pending',
         steps: [...BUY_PRO, 'Close', OPEN_SETTINGS],
-        text: 'Payment pending',
+        expectedText: 'Payment pending',
       },
-      'rate-unset': {settings: {hourlyRate: null}, text: 'Not set'},
+      'rate-unset': {settings: {hourlyRate: null}, expectedText: 'Not set'},
       'rate-editing': {
         steps: EDIT_RATE,
         isKeyboardOpen: true,
-        text: 'Clear rate',
+        expectedText: 'Clear rate',
       },
       'rate-cleared': {
         steps: [...EDIT_RATE, 'Clear rate', waitForSheetToClose],
-        text: 'Not set',
+        expectedText: 'Not set',
       },
       'hours-sheet': {
         steps: [OPEN_SETTINGS, /^Hours per workday/],
         isKeyboardOpen: true,
-        text: /^A work week/,
+        expectedText: /^A work week/,
       },
       restoring: {
         faults: {'billing.restore': 'hang'},
         steps: RESTORE_PURCHASE,
-        text: 'Restore purchase',
+        expectedText: 'Restore purchase',
       },
-      restored: {isPro: true, steps: RESTORE_PURCHASE, text: 'Pro is restored'},
-      'nothing-to-restore': {steps: RESTORE_PURCHASE, text: /^No Pro purchase/},
+      restored: {
+        isPro: true,
+        steps: RESTORE_PURCHASE,
+        expectedText: 'Pro is restored',
+      },
+      'nothing-to-restore': {
+        steps: RESTORE_PURCHASE,
+        expectedText: /^No Pro purchase/,
+      },
       'store-unavailable': {
         billing: 'unreachable',
         steps: RESTORE_PURCHASE,
-        text: /^Can’t reach the store/,
+        expectedText: /^Can’t reach the store/,
       },
-      'appearance-sheet': {steps: [OPEN_SETTINGS, /^Appearance/], text: 'Dark'},
-      'language-sheet': {steps: [OPEN_SETTINGS, /^Language/], text: 'Español'},
+      'appearance-sheet': {
+        steps: [OPEN_SETTINGS, /^Appearance/],
+        expectedText: 'Dark',
+      },
+      'language-sheet': {
+        steps: [OPEN_SETTINGS, /^Language/],
+        expectedText: 'Español',
+      },
       disclaimer: {
         steps: [OPEN_SETTINGS, 'Disclaimer'],
-        text: /^Results use past/,
+        expectedText: /^Results use past/,
       },
       'privacy-policy': {
         steps: [OPEN_SETTINGS, 'Privacy policy'],
-        text: /^Last updated/,
+        expectedText: /^Last updated/,
       },
-      about: {text: 'Version'},
+      about: {expectedText: 'Version'},
       dark: DARK,
-      spanish: {...SPANISH, steps: [openTab('Ajustes')], text: /^Plan /},
+      spanish: {
+        ...SPANISH,
+        steps: [openTab('Ajustes')],
+        expectedText: /^Plan /,
+      },
     },
   ),
 
   ...defineStates(
     'paywall',
-    {steps: [OPEN_PAYWALL], text: /^Buy for/},
+    {steps: [OPEN_PAYWALL], expectedText: /^Buy for/},
     {
       offer: {},
       'price-loading': {
         faults: {'billing.getPrice': 'hang'},
-        text: 'Getting the price…',
+        expectedText: 'Getting the price…',
       },
       'store-unavailable': {
         billing: 'unreachable',
-        text: /^Can’t reach the store/,
+        expectedText: /^Can’t reach the store/,
       },
       buying: {faults: {'billing.buy': 'hang'}, steps: BUY_PRO},
-      pending: {billing: 'pending', steps: BUY_PRO, text: /^Payment pending/},
+      pending: {
+        billing: 'pending',
+        steps: BUY_PRO,
+        expectedText: /^Payment pending/,
+      },
       cancelled: {
         billing: 'cancelled',
         steps: BUY_PRO,
-        text: /^Purchase cancelled/,
+        expectedText: /^Purchase cancelled/,
       },
-      failed: {billing: 'failed', steps: BUY_PRO, text: /didn’t go through/},
-      success: {steps: BUY_PRO, text: 'Welcome to Pro'},
+      failed: {
+        billing: 'failed',
+        steps: BUY_PRO,
+        expectedText: /didn’t go through/,
+      },
+      success: {steps: BUY_PRO, expectedText: 'Welcome to Pro'},
       'nothing-to-restore': {
         steps: [OPEN_PAYWALL, 'Restore'],
-        text: /^No Pro purchase/,
+        expectedText: /^No Pro purchase/,
       },
       'already-pro': {
         steps: [
@@ -96,10 +125,10 @@ export const SETTINGS_STATES = {
               window.previewServices.billing.grantPurchase(),
             ),
         ],
-        text: 'You have Pro',
+        expectedText: 'You have Pro',
       },
       dark: DARK,
-      spanish: {...SPANISH, steps: [/Pro$/], text: /^Comprar/},
+      spanish: {...SPANISH, steps: [/Pro$/], expectedText: /^Comprar/},
     },
   ),
 };

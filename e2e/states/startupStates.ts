@@ -4,27 +4,30 @@ import {defineStates, fillField, type ScreenStates} from './screenState';
 export const STARTUP_STATES: ScreenStates = {
   'startup-storage-failed': {
     faults: {'userStore.getItem': 'reject'},
-    text: 'Couldn’t open your data',
+    expectedText: 'Couldn’t open your data',
   },
-  'startup-crash': {faults: {'linkSource.subscribe': 'throw'}, text: 'Restart'},
+  'startup-crash': {
+    faults: {'linkSource.subscribe': 'throw'},
+    expectedText: 'Restart',
+  },
 
   ...defineStates(
     'onboarding',
-    {settings: {onboarded: false}, text: /^See what it would/},
+    {settings: {onboarded: false}, expectedText: /^See what it would/},
     {
       empty: {},
       'invalid-rate': {
         steps: [fillField('Your hourly rate', '0')],
-        text: /^Enter a rate/,
+        expectedText: /^Enter a rate/,
       },
-      'currency-sheet': {steps: [/^Currency/], text: 'EUR · Euro'},
+      'currency-sheet': {steps: [/^Currency/], expectedText: 'EUR · Euro'},
       keyboard: {
         steps: [fillField('Your hourly rate', '27,50')],
         isKeyboardOpen: true,
-        text: 'That’s $27.50 an hour',
+        expectedText: 'That’s $27.50 an hour',
       },
       dark: DARK,
-      spanish: {...SPANISH, text: /valdría hoy/},
+      spanish: {...SPANISH, expectedText: /valdría hoy/},
     },
   ),
 };
