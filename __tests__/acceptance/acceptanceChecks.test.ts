@@ -192,7 +192,10 @@ describe('9. in airplane mode', () => {
     await chooseDate('January 2, 2015');
     await pressButton('Calculate');
 
-    expect(listAlerts()).toEqual(['Needs connection']);
+    expect(listAlerts()).toEqual([
+      'Needs connection',
+      'Prices for AAPL aren’t on this phone yet. Connect once to keep them offline.',
+    ]);
     expect(queryCurrentValue()).toBeNull();
   });
 });

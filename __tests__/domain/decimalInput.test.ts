@@ -22,6 +22,10 @@ describe('an amount on a device with a decimal point', () => {
     ['10,000,000', 10_000_000],
     ['1000 usd', 1000],
     ['١٢٫٥', 12.5],
+    ['۱۹۰', 190],
+    ['१९०', 190],
+    ['১৯০', 190],
+    ['１９０', 190],
   ])('"%s" is %d', (text, expected) => {
     expect(parseDecimalInput(text, 'amount', '.').value).toBe(expected);
   });

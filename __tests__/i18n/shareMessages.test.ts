@@ -9,12 +9,12 @@ import {
 
 const asset = buildAsset('AAPL', {shortName: 'Apple'});
 const history = buildHistory({'2020-01-02': 100, '2020-01-03': 150});
-const leader = {asset, simulation: simulateSchedule(history)};
+const holdings = [{asset, simulation: simulateSchedule(history)}];
 
 test('the message has the question, the value and its date', () => {
   const subject = {
     input: buildInput({assets: [asset]}),
-    leader,
+    holdings,
     isAmountHidden: false,
   };
 
@@ -37,7 +37,7 @@ describe.each(['en', 'es'])('with the amount hidden, in %s', language => {
     (_name, overrides) => {
       const subject = {
         input: buildInput(overrides),
-        leader,
+        holdings,
         isAmountHidden: true,
       };
 

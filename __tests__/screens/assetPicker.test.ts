@@ -33,6 +33,15 @@ test('a search result has the name, the symbol and the type', async () => {
   expect(listRowTexts('Bitcoin')).toEqual(['Bitcoin', 'BTC-USD', 'Crypto']);
 });
 
+test('a pending search lists only the known assets that match', async () => {
+  await setNetwork(services, 'timeout');
+
+  await searchAssets('coca');
+
+  expect(screen.getByText('The Coca-Cola Company')).toBeOnTheScreen();
+  expect(screen.queryByText('Apple Inc.')).toBeNull();
+});
+
 test('selecting an asset returns it to the form', async () => {
   await selectSearchResult('KO');
 
@@ -54,7 +63,10 @@ test('a used asset is listed first, under Recent, after a restart', async () => 
 test('a search without results shows "No matches"', async () => {
   await searchAssets('zzzz');
 
-  expect(listAlerts()).toEqual(['No matches']);
+  expect(listAlerts()).toEqual([
+    'No matches',
+    'Check the spelling or try the ticker. Hindworth covers stocks, ETFs and coins priced in US dollars.',
+  ]);
 });
 
 test('a late response for "a" does not replace the results for "app"', async () => {
@@ -79,7 +91,10 @@ describe('a failed search', () => {
   });
 
   test('shows an error', () => {
-    expect(listAlerts()).toEqual(['Search isn’t working']);
+    expect(listAlerts()).toEqual([
+      'Search isn’t working',
+      'Something went wrong on our side. Try again in a moment.',
+    ]);
   });
 
   test('is repeated by Retry', async () => {
@@ -122,7 +137,10 @@ describe('offline', () => {
   test('a search for another asset shows "Needs connection"', async () => {
     await searchAssets('apple');
 
-    expect(listAlerts()).toEqual(['Needs connection']);
+    expect(listAlerts()).toEqual([
+      'Needs connection',
+      'Connect to search all stocks, ETFs and coins.',
+    ]);
   });
 
   test('a search for another asset completes on reconnection', async () => {

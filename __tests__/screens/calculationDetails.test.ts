@@ -50,13 +50,13 @@ test('a DCA ledger lists each purchase and dividend, then the value', async () =
   await openDetails(DCA_PARAMETERS);
 
   expect(
-    screen.getAllByText(/^(Bought|Dividend of|Value of) /).flatMap(listTexts),
+    screen.getAllByText(/^(Bought|Dividend:|Value of) /).flatMap(listTexts),
   ).toEqual([
     'Bought 2.5 shares at $40.00',
     'Bought 4 shares at $25.00 Moved from Feb 29, 2020, a weekend',
     'Bought 5 shares at $20.00',
     'Bought 2 shares at $50.00',
-    'Dividend of $0.50 on 13.5 shares',
+    'Dividend: 13.5 shares × $0.50',
     'Value of 13.5 shares at $100.00',
   ]);
 });

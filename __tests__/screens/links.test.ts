@@ -3,6 +3,7 @@ import {SLOW_RESPONSE_DELAY_MS} from '../../dev/fakes/fakeNetwork';
 import {createServices, launchApp, renderApp, restartApp} from '../support/app';
 import {
   buildLink,
+  chooseAsset,
   COMPARE_PARAMETERS,
   openResult,
   openSharePreview,
@@ -17,6 +18,7 @@ import {
 import {setNetwork} from '../support/network';
 import {
   getButton,
+  getTab,
   listAlerts,
   listRowTexts,
   queryButton,
@@ -187,7 +189,42 @@ describe('while the app runs', () => {
 
     await openUrl(services, 'https://hindworth.test/privacy');
 
-    expect(screen.getByRole('tab', {name: 'Settings'})).toBeSelected();
+    expect(getTab('Settings')).toBeSelected();
+  });
+
+  describe('a slow asset lookup', () => {
+    beforeEach(async () => {
+      await setNetwork(services, 'slow', 'q=NVDA');
+      await openUrl(services, buildLink({assets: 'NVDA', amount: 250}));
+    });
+
+    test('shows a notice', () => {
+      expect(listAlerts()).toEqual(['Opening a shared link…']);
+    });
+
+    test('does not delay the other fields', () => {
+      expect(screen.getByLabelText('Amount')).toHaveDisplayValue('250');
+    });
+
+    test('keeps an amount that is typed before it ends', async () => {
+      await enterText('Amount', '777');
+
+      await advanceTimers(SLOW_RESPONSE_DELAY_MS);
+
+      expect(
+        screen.getByText(
+          'What would $777 in NVIDIA on Jan 2, 2015 be worth today?',
+        ),
+      ).toBeOnTheScreen();
+    });
+
+    test('keeps an asset that is chosen before it ends', async () => {
+      await chooseAsset('KO');
+
+      await advanceTimers(SLOW_RESPONSE_DELAY_MS);
+
+      expect(listRowTexts('Asset')).toContain('The Coca-Cola Company');
+    });
   });
 
   describe('a failed asset lookup', () => {
@@ -200,6 +237,14 @@ describe('while the app runs', () => {
       expect(listAlerts()).toEqual([
         'Couldn’t look up the link’s assets. Check your connection.',
       ]);
+    });
+
+    test('keeps a typed amount through Retry', async () => {
+      await enterText('Amount', '777');
+
+      await pressButton('Retry');
+
+      expect(screen.getByLabelText('Amount')).toHaveDisplayValue('777');
     });
 
     test('is repeated by Retry', async () => {

@@ -6,7 +6,7 @@ import {
   pressButton,
   selectOption,
 } from '../support/interactions';
-import {getButton, listAlerts} from '../support/queries';
+import {getButton, getTab, listAlerts} from '../support/queries';
 
 test('the first launch shows the disclaimer', async () => {
   await renderApp(createServices());
@@ -17,7 +17,7 @@ test('the first launch shows the disclaimer', async () => {
 test('later launches open Calculate', async () => {
   await restartApp(await launchApp());
 
-  expect(screen.getByRole('tab', {name: 'Calculate'})).toBeSelected();
+  expect(getTab('Calculate')).toBeSelected();
 });
 
 test('Continue stores the rate and its currency', async () => {

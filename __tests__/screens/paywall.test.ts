@@ -21,6 +21,9 @@ import {
   queryButton,
 } from '../support/queries';
 
+const OWNED_MESSAGE =
+  'Everything is unlocked, for good. Thank you for supporting Hindworth.';
+
 const BUY_LABEL = 'Buy for $4.99';
 const UNREACHABLE_MESSAGE =
   'Can’t reach the store. Check your connection and try again.';
@@ -67,7 +70,7 @@ describe('a purchase', () => {
   test('that succeeds is confirmed', async () => {
     await pressButton(BUY_LABEL);
 
-    expect(listAlerts()).toEqual(['Welcome to Pro']);
+    expect(listAlerts()).toEqual(['Welcome to Pro', OWNED_MESSAGE]);
   });
 
   test('in progress disables Buy and Restore', async () => {
@@ -118,7 +121,7 @@ describe('a pending payment', () => {
   test('unlocks Pro when it settles with the Paywall open', async () => {
     await setBillingOutcome(services, 'success');
 
-    expect(listAlerts()).toEqual(['Welcome to Pro']);
+    expect(listAlerts()).toEqual(['Welcome to Pro', OWNED_MESSAGE]);
   });
 });
 
@@ -137,7 +140,7 @@ test('the offer is withdrawn when the store reports an earlier purchase', async 
 
   await dispatchEvent(services.billing.grantPurchase);
 
-  expect(listAlerts()).toEqual(['You have Pro']);
+  expect(listAlerts()).toEqual(['You have Pro', OWNED_MESSAGE]);
   expect(queryButton(BUY_LABEL)).toBeNull();
 });
 

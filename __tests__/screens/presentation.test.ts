@@ -11,6 +11,7 @@ import {
 } from '../support/interactions';
 import {
   getButton,
+  getTab,
   listAlerts,
   queryButton,
   queryCurrentValue,
@@ -40,7 +41,7 @@ describe('the language', () => {
 
     await selectSetting('Language', 'Español');
 
-    expect(screen.getByRole('tab', {name: 'Ajustes'})).toBeSelected();
+    expect(getTab('Ajustes')).toBeSelected();
   });
 
   test('chosen in Settings survives a restart', async () => {
@@ -49,7 +50,7 @@ describe('the language', () => {
 
     await restartApp(services);
 
-    expect(screen.getByRole('tab', {name: 'Calcular'})).toBeSelected();
+    expect(getTab('Calcular')).toBeSelected();
   });
 
   test('applies to a field error that is already shown', async () => {

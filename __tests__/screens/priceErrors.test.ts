@@ -14,7 +14,8 @@ const ERRORS = [
   {condition: 'notFound', message: 'Our data source has no prices for AAPL.'},
   {
     condition: 'rateLimited',
-    message: 'We’re too busy to load AAPL. Try again in a few minutes.',
+    message:
+      'Our server is busy and couldn’t load AAPL. Try again in a few minutes.',
   },
   {
     condition: 'serverError',
@@ -67,7 +68,10 @@ describe.each(['offline', 'unreachable'])('%s', condition => {
   test('without a cache shows "Needs connection" with Retry', async () => {
     await openResultUnderCondition(await launchApp(), condition);
 
-    expect(listAlerts()).toEqual(['Needs connection']);
+    expect(listAlerts()).toEqual([
+      'Needs connection',
+      'Prices for AAPL aren’t on this phone yet. Connect once to keep them offline.',
+    ]);
     expect(getButton('Retry')).toBeOnTheScreen();
   });
 

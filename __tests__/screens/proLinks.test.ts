@@ -78,6 +78,18 @@ describe('for a free user', () => {
     });
   });
 
+  test('the notice about Pro does not replace that of an invalid parameter', async () => {
+    await openUrl(
+      services,
+      buildLink({kind: 'compare', assets: 'AAPL,KO,NVDA', amount: 'abc'}),
+    );
+
+    expect(listAlerts()).toEqual([
+      'Part of that link couldn’t be read. Fill in what’s missing.',
+      'This link has more than two assets. Here are the first two.',
+    ]);
+  });
+
   describe('a link to a comparison of three assets', () => {
     beforeEach(() =>
       openUrl(services, buildLink({kind: 'compare', assets: 'AAPL,KO,NVDA'})),

@@ -15,6 +15,7 @@ import {
   runAccessibilityAction,
 } from '../support/interactions';
 import {
+  getTab,
   listAlerts,
   listTexts,
   queryCurrentValue,
@@ -42,7 +43,7 @@ describe('the empty state', () => {
   test('has a button that opens Calculate', async () => {
     await pressButton('Calculate');
 
-    expect(screen.getByRole('tab', {name: 'Calculate'})).toBeSelected();
+    expect(getTab('Calculate')).toBeSelected();
   });
 });
 

@@ -1,8 +1,10 @@
 import {screen} from '@testing-library/react-native';
+import {Keyboard} from 'react-native';
 import {launchApp, renderApp, restartApp} from '../support/app';
 import {setBillingOutcome} from '../support/flows';
 import {
   enterText,
+  fireElementEvent,
   openTab,
   pressButton,
   toggleSwitch,
@@ -32,6 +34,18 @@ describe('an hourly rate of 50', () => {
 
     await openTab('Settings');
     expect(getButton('Hourly rate $50')).toBeOnTheScreen();
+  });
+
+  test('stays in its sheet when a backdrop press closes the keyboard', async () => {
+    await editRate('75');
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+
+    await fireElementEvent(
+      screen.getByTestId('sheet-backdrop', {includeHiddenElements: true}),
+      'press',
+    );
+
+    expect(screen.getByLabelText('Your hourly rate')).toHaveDisplayValue('75');
   });
 
   test('can be cleared', async () => {

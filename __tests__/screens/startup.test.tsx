@@ -3,7 +3,7 @@ import {FakeGradientView} from '../../dev/fakes/FakeGradientView';
 import {createServices, launchApp, renderApp, restartApp} from '../support/app';
 import {saveScenario} from '../support/flows';
 import {openTab, pressButton} from '../support/interactions';
-import {listAlerts, queryButton} from '../support/queries';
+import {getTab, listAlerts, queryButton} from '../support/queries';
 
 describe('when storage cannot be read', () => {
   let services;
@@ -16,8 +16,15 @@ describe('when storage cannot be read', () => {
   });
 
   test('the app shows an error instead of onboarding', () => {
-    expect(listAlerts()).toEqual(['Couldn’t open your data']);
+    expect(listAlerts()).toEqual([
+      'Couldn’t open your data',
+      'Your phone’s storage didn’t respond. Nothing was deleted.',
+    ]);
     expect(queryButton('Continue')).toBeNull();
+  });
+
+  test('the error is reported once', () => {
+    expect(services.crashReporter.errors).toHaveLength(1);
   });
 
   test('Retry starts the app with its data once storage responds', async () => {
@@ -48,7 +55,10 @@ describe('when a component throws', () => {
   });
 
   test('the error boundary shows its screen', () => {
-    expect(listAlerts()).toEqual(['Something went wrong']);
+    expect(listAlerts()).toEqual([
+      'Something went wrong',
+      'Hindworth hit an unexpected problem. Your saved scenarios are safe.',
+    ]);
   });
 
   test('the error is reported once', () => {
@@ -60,6 +70,6 @@ describe('when a component throws', () => {
 
     await pressButton('Restart');
 
-    expect(screen.getByRole('tab', {name: 'Calculate'})).toBeSelected();
+    expect(getTab('Calculate')).toBeSelected();
   });
 });

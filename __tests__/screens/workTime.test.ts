@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 test.each([
   ['1000', '4.0 hours of work-time', '0.5 days at $1,000 an hour'],
-  ['250', '2.0 days of work-time', '2.0 days at $250 an hour'],
+  ['250', '2.0 days of work-time', 'At $250 an hour'],
   ['50', '2.0 weeks of work-time', '10.0 days at $50 an hour'],
   ['1', '1.9 years of work-time', '500.0 days at $1 an hour'],
 ])('a $4,000 gain at a rate of %s is "%s"', async (rateText, title, detail) => {

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {add} from 'date-fns/add';
+import {getTab} from './queries';
 
 const FLUSH_STEP_MS = 75;
 /** React renders between steps. Together they cover the search debounce and a sheet's transition. */
@@ -40,7 +41,7 @@ async function pressControl(role, name) {
 export const pressButton = name => pressControl('button', name);
 export const selectOption = name => pressControl('radio', name);
 export const toggleSwitch = name => pressControl('switch', name);
-export const openTab = name => pressControl('tab', name);
+export const openTab = name => fireElementEvent(getTab(name), 'press');
 
 export function enterText(label, text) {
   return fireElementEvent(screen.getByLabelText(label), 'changeText', text);

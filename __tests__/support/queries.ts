@@ -1,9 +1,16 @@
 import {getDefaultNormalizer, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 
 export const getButton = name => screen.getByRole('button', {name});
 export const queryButton = name => screen.queryByRole('button', {name});
 export const queryCurrentValue = () => screen.queryByTestId('current-value');
 export const queryScenarioRows = () => screen.queryAllByTestId('scenario-row');
+
+export function getTab(name) {
+  return Platform.OS === 'ios'
+    ? getButton(new RegExp(`^${name}, (tab|pestaña), `))
+    : screen.getByRole('tab', {name});
+}
 
 export function queryPaywall() {
   return screen.queryByRole('heading', {name: 'Pay once. Keep it for good.'});

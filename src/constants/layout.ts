@@ -17,7 +17,7 @@ export const radius = {
 } as const;
 
 export const SCREEN_MARGIN = spacing.lg;
-export const CARD_GAP = spacing.md;
+export const SURFACE_SPACING = spacing.md;
 export const MIN_TOUCH_SIZE = 44;
 
 export const durationsMs = {short: 180, medium: 240, long: 600} as const;

@@ -89,7 +89,7 @@ export const shadows = {
   raised: '0 6px 14px rgba(29, 27, 51, 0.18)',
 } as const;
 
-/** A foreground colour and the tint that it stands on. */
+/** A foreground colour and its background tint. */
 export const tones = {
   primary: {foreground: 'primary', background: 'primaryTint'},
   neutral: {foreground: 'textMuted', background: 'track'},

@@ -3,7 +3,7 @@ import type {Migration} from './migrations';
 
 const SCHEMA_VERSION_KEY = 'schemaVersion';
 
-/** Applies, in order, the `migrations` that `store` has not had yet. */
+/** Applies, in order, the `migrations` past the schema version in `store`. */
 export async function runMigrations(
   store: KeyValueStore,
   migrations: Migration[],

@@ -19,7 +19,7 @@ export const BENCHMARK_ASSET: Asset = {
   earliestDate: '1993-01-29',
 };
 
-export interface ValueRange {
+interface ValueRange {
   min: number;
   max: number;
 }

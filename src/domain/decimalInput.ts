@@ -8,7 +8,7 @@ export type DecimalError =
   | 'invalidGrouping'
   | 'outOfRange';
 
-export type ParsedDecimal =
+type ParsedDecimal =
   {value: number; error: null} | {value: null; error: DecimalError};
 
 export const MIN_AMOUNT = 1;
@@ -28,15 +28,27 @@ export type DecimalFieldName = keyof typeof RANGE_CHECKS;
 /** Spaces, apostrophes (Swiss grouping) and currency signs such as `€`, `US$` and `USD`. */
 const IGNORED_TEXT =
   /[\s'’¢£¥\u20a0-\u20c0]|USD|CHF|kr\.?|zł|(?:US|CA?|AU?|NZ|MX|HK|R|S)?\$/gi;
-const EASTERN_ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+/** Arabic, Persian, Devanagari, Bengali and full-width digits. */
+const NON_ASCII_DIGIT =
+  /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\uff10-\uff19]/g;
+/** The first code point of each range in `NON_ASCII_DIGIT`. */
+const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0xff10];
 const FINAL_DECIMALS = /[.,](\d{0,2})$/;
 const THOUSANDS_GROUPING = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
 const INDIAN_GROUPING = /^[1-9]\d?(,\d{2})+,\d{3}$/;
 
+function toAsciiDigit(digit: string): string {
+  const codePoint = digit.charCodeAt(0);
+  const zeroCodePoint = Math.max(
+    ...ZERO_CODE_POINTS.filter(zero => zero <= codePoint),
+  );
+  return String(codePoint - zeroCodePoint);
+}
+
 function normalizeText(text: string): string {
   return text
     .replace(IGNORED_TEXT, '')
-    .replace(EASTERN_ARABIC_DIGIT, digit => String(digit.charCodeAt(0) % 16))
+    .replace(NON_ASCII_DIGIT, toAsciiDigit)
     .replace('\u066b', '.')
     .replace('−', '-');
 }

@@ -1,4 +1,4 @@
-export interface SamplePoint {
+interface SamplePoint {
   /** The position along the series, from 0 to 1. */
   fraction: number;
   value: number;

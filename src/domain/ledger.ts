@@ -14,6 +14,9 @@ export interface LedgerRow {
   movedFromDate?: CalendarDate;
 }
 
+/** The order in which the rows of one date apply. */
+const TYPE_ORDER = {dividend: 0, purchase: 1, valuation: 2};
+
 /** Enough for the cents of a trillion dollars, and free of binary rounding noise. */
 const CSV_SIGNIFICANT_DIGITS = 15;
 
@@ -45,10 +48,10 @@ export function buildLedger(simulation: Simulation): LedgerRow[] {
     units: simulation.units,
     amount: simulation.currentValue,
   };
-  // On one date, the alphabetical order of the types is the order in which they apply.
   return [...dividendRows, ...purchaseRows, valuationRow].sort(
     (left, right) =>
-      ascending(left.date, right.date) || ascending(left.type, right.type),
+      ascending(left.date, right.date) ||
+      TYPE_ORDER[left.type] - TYPE_ORDER[right.type],
   );
 }
 

@@ -1,7 +1,7 @@
 import type {CalendarDate} from './calendarDate';
 import type {Simulation} from './simulation';
 
-export interface Drawdown {
+interface Drawdown {
   /** Negative. */
   changePct: number;
   peakDate: CalendarDate;

@@ -66,6 +66,21 @@ export function isCloseCurrent(
   return countDaysBetween(closeDate, date) <= MAX_CURRENT_CLOSE_AGE_DAYS;
 }
 
+/**
+ * One date to label several last closes: the oldest that is current on `date`, or else the
+ * newest. An older one belongs to a delisted or outdated asset, which needs its own label.
+ */
+export function findAsOfDate(
+  closeDates: CalendarDate[],
+  date: CalendarDate,
+): CalendarDate {
+  const dates = [...closeDates].sort();
+  return (
+    dates.find(closeDate => isCloseCurrent(closeDate, date)) ??
+    getLastDate({dates})
+  );
+}
+
 /** The part of `history` on or before `lastDate`. */
 export function truncateHistory(
   history: PriceHistory,

@@ -31,7 +31,7 @@ export interface Scenario extends ScenarioInput, Valuation {
   createdAt: string;
 }
 
-export interface ScenarioDraft {
+interface ScenarioDraft {
   title: string;
   input: ScenarioInput;
   leader: Holding;

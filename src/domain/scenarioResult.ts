@@ -1,7 +1,7 @@
 import type {Asset} from './asset';
 import type {CalendarDate} from './calendarDate';
 import {findDateError, type DateError} from './dateValidation';
-import type {PriceHistory} from './priceHistory';
+import {getLastDate, type PriceHistory} from './priceHistory';
 import type {ScenarioInput} from './scenarioInput';
 import {listScheduledDates} from './schedule';
 import {simulatePurchases, type Simulation} from './simulation';
@@ -15,6 +15,11 @@ export type ScenarioResult =
   /** `holdings` is ranked by current value, highest first. */
   | {status: 'ready'; holdings: Holding[]}
   | {status: 'invalid'; dateError: DateError};
+
+export function findLatestValuationDate(holdings: Holding[]): CalendarDate {
+  const dates = holdings.map(({simulation}) => simulation.valuationDate);
+  return getLastDate({dates: dates.sort()});
+}
 
 /** `histories` is in the order of `input.assets`. */
 export function calculateScenario(

@@ -12,7 +12,7 @@ export interface Purchase {
   units: number;
 }
 
-export interface DividendPayment extends Dividend {
+interface DividendPayment extends Dividend {
   /** The units bought before `exDate`. */
   units: number;
   cash: number;

@@ -2,7 +2,7 @@ import type {CalendarDate} from './calendarDate';
 import type {Simulation} from './simulation';
 
 /** One entry for each trading day since the first purchase. */
-export interface ValueSeries {
+interface ValueSeries {
   dates: CalendarDate[];
   values: Float64Array;
   invested: Float64Array;

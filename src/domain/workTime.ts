@@ -1,6 +1,6 @@
 import {roundToCents} from './money';
 
-export type WorkTimeUnit = 'hours' | 'days' | 'weeks' | 'years';
+type WorkTimeUnit = 'hours' | 'days' | 'weeks' | 'years';
 
 /** The size of a gain or a loss as time at work. Never negative. */
 export interface WorkTime {
@@ -22,7 +22,7 @@ const BUCKETS = [
   {name: 'overDay', minDays: 1},
 ] as const;
 
-export type WorkTimeBucket = (typeof BUCKETS)[number]['name'] | 'underDay';
+type WorkTimeBucket = (typeof BUCKETS)[number]['name'] | 'underDay';
 
 export function calculateWorkTime(
   gainUsd: number,

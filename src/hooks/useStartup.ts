@@ -14,7 +14,10 @@ export function useStartup(services: Services): StartupState {
       setState({status: 'loading'});
       loadRuntime(services).then(
         runtime => setState({status: 'ready', runtime}),
-        () => setState({status: 'failed', retry: startRuntime}),
+        error => {
+          services.crashReporter.reportError(error);
+          setState({status: 'failed', retry: startRuntime});
+        },
       );
     }
     startRuntime();

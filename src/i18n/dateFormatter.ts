@@ -11,7 +11,7 @@ export interface DateFormatter {
   /** "Jan 2". */
   formatMonthDay(date: CalendarDate): string;
   /** "January". */
-  formatMonthName(date: CalendarDate): string;
+  formatLongMonth(date: CalendarDate): string;
   /** "F". */
   formatWeekdayInitial(date: CalendarDate): string;
 }
@@ -42,7 +42,7 @@ export function createDateFormatter(
       formatIntlDate(date, locale, {year: 'numeric', month: 'short'}),
     formatMonthDay: date =>
       formatIntlDate(date, locale, {month: 'short', day: 'numeric'}),
-    formatMonthName: date => formatIntlDate(date, locale, {month: 'long'}),
+    formatLongMonth: date => formatIntlDate(date, locale, {month: 'long'}),
     formatWeekdayInitial: date =>
       formatIntlDate(date, locale, {weekday: 'narrow'}),
   };

@@ -27,12 +27,12 @@ export function formatIntlNumber(
 ): string {
   'worklet';
   // iOS rounds a tie to even and Android away from zero, so no value is left exactly on a tie.
-  const untiedValue = value * (1 + Number.EPSILON);
+  const adjustedValue = value * (1 + Number.EPSILON);
   const key = `number:${locale}:${JSON.stringify(options)}`;
   return getCachedFormat(
     key,
     () => new Intl.NumberFormat(locale, options),
-  ).format(untiedValue);
+  ).format(adjustedValue);
 }
 
 /** Formats a `YYYY-MM-DD` date as that same day in every time zone. */

@@ -23,16 +23,19 @@ export interface NumberFormatter {
   formatPercentChange(percent: number): string;
   /** "2.0". */
   formatOneDecimal(value: number): string;
+  /** "1.00". */
+  formatTwoDecimals(value: number): string;
   /** "2,000" or "7.5". */
   formatNumber(value: number): string;
 }
 
 const USD = {style: 'currency', currency: 'USD'} as const;
 const ONE_DECIMAL = {minimumFractionDigits: 1, maximumFractionDigits: 1};
+const TWO_DECIMALS = {minimumFractionDigits: 2, maximumFractionDigits: 2};
 const EXACT_SIGNIFICANT_DIGITS = 10;
 
 /** Ascending powers of 1,000. Hermes on iOS has no compact notation. */
-export type MagnitudeSuffixes = readonly [
+type MagnitudeSuffixes = readonly [
   thousand: string,
   million: string,
   billion: string,
@@ -121,6 +124,7 @@ export function createNumberFormatter(
         ...ONE_DECIMAL,
       }),
     formatOneDecimal: value => formatIntlNumber(value, locale, ONE_DECIMAL),
+    formatTwoDecimals: value => formatIntlNumber(value, locale, TWO_DECIMALS),
     formatNumber: value => formatDecimal(value, 2),
   };
 }

@@ -5,7 +5,7 @@ import type {Simulation} from '@domain/simulation';
 import type {WorkTime} from '@domain/workTime';
 import type {Localizer} from './localizer';
 
-export interface InputPhrases {
+interface InputPhrases {
   /** Selects the sentence that fits the input. */
   variant: 'lump' | 'dca' | 'dcaWithEnd' | 'compare';
   values: Record<
@@ -90,7 +90,7 @@ export function buildDefaultTitle(
     const names = assets.map(asset =>
       assets.length > 2 ? getTicker(asset) : getSentenceName(asset),
     );
-    return names.join(t('saved.titleSeparator'));
+    return names.join(t('common.assetSeparator'));
   }
   return t('saved.defaultTitle', {
     asset: getSentenceName(assets[0]),

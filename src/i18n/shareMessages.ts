@@ -1,19 +1,19 @@
 import {getTicker} from '@domain/asset';
 import type {ScenarioInput} from '@domain/scenarioInput';
-import type {Holding} from '@domain/scenarioResult';
+import {findLatestValuationDate, type Holding} from '@domain/scenarioResult';
 import type {Localizer} from './localizer';
 import {getInputPhrases} from './scenarioMessages';
 
 export interface ShareSubject {
   input: ScenarioInput;
-  /** The only holding, or the best of a comparison. */
-  leader: Holding;
+  /** Ranked by current value, highest first. */
+  holdings: Holding[];
   isAmountHidden: boolean;
 }
 
 /** What follows "What if I had invested": "$1,000 in Apple (AAPL) on Jan 2, 2015?". */
 export function buildShareQuestion(
-  {input, leader: {asset}, isAmountHidden}: ShareSubject,
+  {input, holdings: [{asset}], isAmountHidden}: ShareSubject,
   localizer: Localizer,
 ): string {
   const {variant, values} = getInputPhrases(input, localizer);
@@ -32,7 +32,8 @@ export function buildShareText(
   localizer: Localizer,
 ): string {
   const {t, formatMoney, formatPercentChange, formatDate} = localizer;
-  const {input, leader, isAmountHidden} = subject;
+  const {input, holdings, isAmountHidden} = subject;
+  const [leader] = holdings;
   const percent = formatPercentChange(leader.simulation.gainPct);
   return t(
     input.kind === 'compare' ? 'share.message.compare' : 'share.message.single',
@@ -40,12 +41,12 @@ export function buildShareText(
       question: `${t('share.overline')} ${buildShareQuestion(subject, localizer)}`,
       assets: input.assets
         .map(asset => asset.shortName)
-        .join(t('saved.titleSeparator')),
+        .join(t('common.assetSeparator')),
       leader: leader.asset.shortName,
       result: isAmountHidden
         ? percent
         : `${formatMoney(leader.simulation.currentValue)} (${percent})`,
-      date: formatDate(leader.simulation.valuationDate),
+      date: formatDate(findLatestValuationDate(holdings)),
     },
   );
 }

@@ -1,5 +1,4 @@
 import type {Currency} from '@domain/currency';
-import type {LinkNotice} from './routes';
 
 /** What a text input needs from its form. */
 export interface TextFieldState {
@@ -17,7 +16,7 @@ export interface HourlyRateFormState {
 }
 
 /** A sheet that edits one setting. */
-export interface SheetEditor {
+interface SheetEditor {
   isOpen: boolean;
   open: () => void;
   close: () => void;
@@ -34,9 +33,18 @@ export interface HourlyRateEditor extends SheetEditor {
   clear: (() => void) | null;
 }
 
-/** The notice above a form that a share link filled. */
+export type LinkNotice =
+  | 'loading'
+  | 'filled'
+  | 'amountHidden'
+  | 'invalid'
+  | 'lookupFailed'
+  | 'assetsLimited'
+  | 'dcaLocked';
+
+/** The notices above a form that a share link filled. */
 export interface LinkNoticeState {
-  notice: LinkNotice;
+  notices: LinkNotice[];
   dismiss: () => void;
   retry: () => void;
   unlockPro: () => void;

@@ -10,14 +10,6 @@ import type {ScenarioInput, ScenarioKind} from '@domain/scenarioInput';
 import type {Frequency} from '@domain/schedule';
 import type {ParsedShareLink} from '@domain/shareLink';
 
-export type LinkNotice =
-  | 'filled'
-  | 'amountHidden'
-  | 'invalid'
-  | 'lookupFailed'
-  | 'assetsLimited'
-  | 'dcaLocked';
-
 /** Values for the Calculate or Compare form. `null` leaves a field empty. */
 export interface FormPrefill {
   kind: ScenarioKind;
@@ -26,8 +18,8 @@ export interface FormPrefill {
   endDate: CalendarDate | null;
   frequency: Frequency | null;
   amount: number | null;
-  /** Set when the values come from a share link. */
-  source?: {link: ParsedShareLink; notice: LinkNotice};
+  /** Set when the values come from a share link, whose symbols the form then looks up. */
+  link?: ParsedShareLink;
 }
 
 export type TabParamList = {

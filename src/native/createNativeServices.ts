@@ -12,7 +12,7 @@ import NativeStoreBilling from './specs/NativeStoreBilling';
 import {createStoreBilling} from './storeBilling';
 import {viewCapture} from './viewCapture';
 
-export interface NativeConfig {
+interface NativeConfig {
   apiBaseUrl: string;
   linkBaseUrl: string;
   proProductId: string;

@@ -1,4 +1,5 @@
 import type {Billing, Ownership, PurchaseOutcome} from '@interfaces/billing';
+import {ignoreError} from '@utils/ignoreError';
 import type {Unsubscribe} from '@interfaces/services';
 import type {Spec, StorePurchase} from './specs/NativeStoreBilling';
 
@@ -22,12 +23,14 @@ export function createStoreBilling(store: Spec, productId: string): Billing {
     );
     // Play refunds a purchase that is unacknowledged after 3 days. Each later query retries.
     for (const {transactionId} of purchases.filter(needsAcknowledgement)) {
-      store.acknowledgePurchase(transactionId).catch(() => {});
+      store.acknowledgePurchase(transactionId).catch(ignoreError);
     }
-    const paid = purchases.find(({state}) => state === 'purchased');
-    if (paid) {
+    const completedPurchase = purchases.find(
+      ({state}) => state === 'purchased',
+    );
+    if (completedPurchase) {
       deferredPurchases = [];
-      return {status: 'owned', transactionId: paid.transactionId};
+      return {status: 'owned', transactionId: completedPurchase.transactionId};
     }
     if (purchases.some(({state}) => state === 'pending')) {
       return {status: 'pending'};

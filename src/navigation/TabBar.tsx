@@ -1,6 +1,11 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {Platform, StyleSheet, View} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type AccessibilityProps,
+} from 'react-native';
 import {Icon} from '@components/atoms/Icon';
 import {Touchable} from '@components/atoms/Touchable';
 import {Typography} from '@components/atoms/Typography';
@@ -26,10 +31,26 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const {t} = useLocalizer();
+
+  /** iOS has no trait for a tab, so there the label of a button states it. */
+  function getRoleProps(name: TabName, index: number): AccessibilityProps {
+    if (Platform.OS !== 'ios') {
+      return {role: 'tab'};
+    }
+    return {
+      role: 'button',
+      'aria-label': t('common.tabLabel', {
+        name: t(`tabs.${name}`),
+        position: index + 1,
+        total: state.routes.length,
+      }),
+    };
+  }
+
   return (
     <ThemeContext value={brandTheme}>
       <View
-        accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+        role="tablist"
         style={[
           styles.bar,
           {paddingBottom: Math.max(insets.bottom, spacing.sm)},
@@ -41,7 +62,7 @@ export function TabBar({
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              {...getRoleProps(name, index)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name, route.params)}
               style={styles.tab}>

@@ -1,4 +1,4 @@
-export interface Deferred {
+interface Deferred {
   promise: Promise<void>;
   resolve: () => void;
 }

@@ -32,21 +32,21 @@ export async function loadEntitlementStore(
   let appliedSequenceNumber = 0;
 
   return createStore<EntitlementState>((set, get) => {
-    /** A cancelled, failed or unreachable `answer` changes nothing and supersedes nothing. */
-    function applyAnswer(
-      answer: Ownership | PurchaseOutcome,
+    /** A cancelled, failed or unreachable `result` changes nothing and supersedes nothing. */
+    function applyBillingResult(
+      result: Ownership | PurchaseOutcome,
       sequenceNumber: number,
     ): void {
-      if (answer.status === 'pending') {
+      if (result.status === 'pending') {
         appliedSequenceNumber = sequenceNumber;
         set({isPaymentPending: true});
       }
-      if (answer.status === 'owned' || answer.status === 'notOwned') {
+      if (result.status === 'owned' || result.status === 'notOwned') {
         appliedSequenceNumber = sequenceNumber;
         const entitlement: Entitlement = {
-          isPro: answer.status === 'owned',
+          isPro: result.status === 'owned',
           transactionId:
-            answer.status === 'owned' ? answer.transactionId : null,
+            result.status === 'owned' ? result.transactionId : null,
           verifiedAt: clock.getNow().toISOString(),
         };
         set({entitlement, isPaymentPending: false});
@@ -69,11 +69,11 @@ export async function loadEntitlementStore(
         if (get().isPaymentPending && ownership.status === 'owned') {
           onPurchase();
         }
-        applyAnswer(ownership, sequenceNumber);
+        applyBillingResult(ownership, sequenceNumber);
       },
       buyPro: async () => {
         const outcome = await billing.buy();
-        applyAnswer(outcome, ++sequenceCounter);
+        applyBillingResult(outcome, ++sequenceCounter);
         if (outcome.status === 'owned') {
           onPurchase();
         }
@@ -81,7 +81,7 @@ export async function loadEntitlementStore(
       },
       restorePro: async () => {
         const ownership = await billing.restore();
-        applyAnswer(ownership, ++sequenceCounter);
+        applyBillingResult(ownership, ++sequenceCounter);
         return ownership.status;
       },
     };

@@ -12,7 +12,7 @@ import {getInputKey} from '@domain/scenarioInput';
 import type {KeyValueStore} from '@interfaces/services';
 import {ignoreError} from '@utils/ignoreError';
 
-export type AddOutcome = 'added' | 'duplicate' | 'limitReached';
+type AddOutcome = 'added' | 'duplicate' | 'limitReached';
 
 /** Add, rename and delete reject, and change nothing, when storage fails. */
 export interface ScenarioState {

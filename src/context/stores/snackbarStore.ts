@@ -1,7 +1,7 @@
 import type {ParseKeys} from 'i18next';
 import {createStore, type StoreApi} from 'zustand';
 
-export interface SnackbarMessage {
+interface SnackbarMessage {
   textKey: ParseKeys;
   action?: {labelKey: ParseKeys; onPress: () => void};
   isError?: boolean;

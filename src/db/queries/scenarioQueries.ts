@@ -16,7 +16,7 @@ import {
   timestampSchema,
 } from '../schemas';
 
-export interface StoredScenarios {
+interface StoredScenarios {
   scenarios: Scenario[];
   unreadableCount: number;
 }

@@ -2,11 +2,12 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useLocalizer} from '@context/LocalizerContext';
 import {useSettings} from '@context/RuntimeContext';
+import {formatDecimalInput} from '@domain/decimalInput';
 import type {TextEditor} from '@interfaces/forms';
 import {useDecimalField} from './useDecimalField';
 
 export function useHoursPerDayEditor(): TextEditor {
-  const {formatNumber} = useLocalizer();
+  const {decimalMark} = useLocalizer();
   const {settings, updateSettings} = useSettings();
   const [isOpen, setIsOpen] = useState(false);
   const {control, reset} = useForm({
@@ -19,7 +20,9 @@ export function useHoursPerDayEditor(): TextEditor {
     field,
     isOpen,
     open: () => {
-      reset({hoursPerDay: formatNumber(settings.hoursPerDay)});
+      reset({
+        hoursPerDay: formatDecimalInput(settings.hoursPerDay, decimalMark),
+      });
       setIsOpen(true);
     },
     close: () => setIsOpen(false),

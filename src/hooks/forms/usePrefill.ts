@@ -1,56 +1,78 @@
+import {useMutation} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useIsPro, useRuntime} from '@context/RuntimeContext';
+import type {Asset} from '@domain/asset';
 import {FREE_COMPARE_ASSET_LIMIT} from '@domain/entitlement';
-import {MAX_COMPARE_ASSETS} from '@domain/scenarioInput';
-import type {LinkNoticeState} from '@interfaces/forms';
-import type {FormPrefill, LinkNotice} from '@interfaces/routes';
-import {useOpenShareLink} from '../links/useOpenShareLink';
+import type {ParsedShareLink} from '@domain/shareLink';
+import type {LinkNotice, LinkNoticeState} from '@interfaces/forms';
+import type {FormPrefill} from '@interfaces/routes';
+import {resolveLinkAssets} from '../links/resolveLinkAssets';
 import {useProGate} from '../useProGate';
 import type {ScenarioForm} from './useScenarioForm';
 
-const PRO_NOTICES: LinkNotice[] = ['dcaLocked', 'assetsLimited'];
+/** `proNotice` replaces a `lookupNotice` that needs no action. */
+function listNotices(
+  lookupNotice: LinkNotice,
+  proNotice: LinkNotice | null,
+): LinkNotice[] {
+  if (proNotice === null) {
+    return [lookupNotice];
+  }
+  return lookupNotice === 'loading' || lookupNotice === 'filled'
+    ? [proNotice]
+    : [lookupNotice, proNotice];
+}
 
 /** Fills `form` each time that `prefill` changes, as far as the user's plan allows. */
 export function usePrefill(
   form: ScenarioForm,
   prefill: FormPrefill | undefined,
 ): LinkNoticeState | null {
-  const {entitlementStore} = useRuntime();
+  const runtime = useRuntime();
   const isPro = useIsPro();
   const requirePro = useProGate();
-  const openLink = useOpenShareLink();
-  const [notice, setNotice] = useState<LinkNotice | null>(null);
+  const [proNotice, setProNotice] = useState<LinkNotice | null>(null);
+  const [isDismissed, setIsDismissed] = useState(false);
+  const lookup = useMutation({
+    mutationFn: (link: ParsedShareLink) => resolveLinkAssets(runtime, link),
+  });
+
+  /** `onResolved` runs only for the latest lookup, and not after `lookup.reset()`. */
+  function lookUpAssets(
+    {link}: FormPrefill,
+    onResolved: (assets: (Asset | null)[]) => void,
+  ): void {
+    if (link) {
+      lookup.mutate(link, {onSuccess: ({assets}) => onResolved(assets)});
+    }
+  }
 
   /** Adds the part of `values` that needs Pro, and keeps the user's edits. */
   function fillProFields(values: FormPrefill): void {
-    if (values.kind === 'dca') {
-      form.setValue('kind', 'dca');
-    } else {
-      const slots = form.values.assets;
-      const extraAssets = values.assets
-        .slice(FREE_COMPARE_ASSET_LIMIT)
-        .filter(asset => !slots.some(slot => slot?.symbol === asset?.symbol));
-      form.setValue(
-        'assets',
-        [...slots, ...extraAssets].slice(0, MAX_COMPARE_ASSETS),
-      );
-    }
-    setNotice(values.source?.notice ?? null);
+    setProNotice(null);
+    form.setValue('kind', values.kind);
+    lookUpAssets(values, assets => {
+      form.fillEmptySlots(assets);
+      form.appendSlots(assets.slice(FREE_COMPARE_ASSET_LIMIT));
+    });
   }
 
   const applyPrefill = useEffectEvent((values: FormPrefill) => {
+    lookup.reset();
+    setProNotice(null);
+    setIsDismissed(false);
     form.fill(values);
-    setNotice(values.source?.notice ?? null);
-    if (entitlementStore.getState().entitlement.isPro) {
+    lookUpAssets(values, form.fillEmptySlots);
+    if (isPro) {
       return;
     }
     if (values.kind === 'dca') {
       form.setValue('kind', 'lump');
-      setNotice('dcaLocked');
+      setProNotice('dcaLocked');
       requirePro(() => fillProFields(values));
     } else if (values.assets.length > FREE_COMPARE_ASSET_LIMIT) {
       form.setValue('assets', values.assets.slice(0, FREE_COMPARE_ASSET_LIMIT));
-      setNotice('assetsLimited');
+      setProNotice('assetsLimited');
     }
   });
 
@@ -60,19 +82,16 @@ export function usePrefill(
     }
   }, [prefill]);
 
-  if (notice === null || !prefill?.source) {
-    return null;
-  }
-  const {link, notice: linkNotice} = prefill.source;
-  // A failed lookup comes first, since it leaves the form unusable.
-  const shownNotice = linkNotice === 'lookupFailed' ? linkNotice : notice;
-  if (isPro && PRO_NOTICES.includes(shownNotice)) {
+  if (isDismissed || !prefill?.link) {
     return null;
   }
   return {
-    notice: shownNotice,
-    dismiss: () => setNotice(null),
-    retry: () => openLink(link),
+    notices: listNotices(
+      lookup.data?.notice ?? 'loading',
+      isPro ? null : proNotice,
+    ),
+    dismiss: () => setIsDismissed(true),
+    retry: () => lookUpAssets(prefill, form.fillEmptySlots),
     unlockPro: () => requirePro(() => fillProFields(prefill)),
   };
 }

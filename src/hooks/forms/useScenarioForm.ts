@@ -8,7 +8,11 @@ import type {CalendarDate} from '@domain/calendarDate';
 import {findDateError, getFirstDate} from '@domain/dateValidation';
 import {formatDecimalInput} from '@domain/decimalInput';
 import {isProRequired} from '@domain/entitlement';
-import type {ScenarioInput, ScenarioKind} from '@domain/scenarioInput';
+import {
+  MAX_COMPARE_ASSETS,
+  type ScenarioInput,
+  type ScenarioKind,
+} from '@domain/scenarioInput';
 import type {Frequency, Schedule} from '@domain/schedule';
 import {describeDateError, type DateErrorMessage} from '@i18n/errorMessages';
 import type {FormPrefill} from '@interfaces/routes';
@@ -40,6 +44,10 @@ export interface ScenarioForm {
   input: ScenarioInput | null;
   setValue: UseFormSetValue<FormValues>;
   fill: (prefill: FormPrefill) => void;
+  /** Copies `assets` into the empty slots of the same index, except any that the form already has. */
+  fillEmptySlots: (assets: (Asset | null)[]) => void;
+  /** Adds a slot for each of `assets` that the form does not have. */
+  appendSlots: (assets: (Asset | null)[]) => void;
   /** Opens the asset picker. An `index` past the last slot adds one. */
   pickAsset: (index: number) => void;
   submit: () => void;
@@ -84,10 +92,12 @@ export function useScenarioForm(initialKind: ScenarioKind): ScenarioForm {
 
   // Loading each history as soon as its asset is chosen also prefetches the result.
   const assets = values.assets.filter(asset => asset !== null);
-  const {histories} = usePrices(assets);
+  const {histories, freshHistories} = usePrices(assets);
   const schedule = getSchedule(values);
+  // The end of an outdated history does not prove that later dates have no close.
   const dateError =
-    schedule && findDateError({schedule, assets, histories, today});
+    schedule &&
+    findDateError({schedule, assets, histories: freshHistories, today});
   const amount = amountField.value;
   const isValid =
     schedule &&
@@ -124,6 +134,32 @@ export function useScenarioForm(initialKind: ScenarioKind): ScenarioForm {
     });
   }
 
+  function hasAsset(asset: Asset | null): boolean {
+    return getValues('assets').some(
+      slot => slot && slot.symbol === asset?.symbol,
+    );
+  }
+
+  function fillEmptySlots(newAssets: (Asset | null)[]): void {
+    const unusedAssets = newAssets.map(asset =>
+      hasAsset(asset) ? null : asset,
+    );
+    setValue(
+      'assets',
+      getValues('assets').map(
+        (slot, index) => slot ?? unusedAssets[index] ?? null,
+      ),
+    );
+  }
+
+  function appendSlots(newAssets: (Asset | null)[]): void {
+    const unusedAssets = newAssets.filter(asset => !hasAsset(asset));
+    setValue(
+      'assets',
+      [...getValues('assets'), ...unusedAssets].slice(0, MAX_COMPARE_ASSETS),
+    );
+  }
+
   return {
     values,
     amountField,
@@ -148,6 +184,8 @@ export function useScenarioForm(initialKind: ScenarioKind): ScenarioForm {
             ? ''
             : formatDecimalInput(prefill.amount, localizer.decimalMark),
       }),
+    fillEmptySlots,
+    appendSlots,
     pickAsset,
     submit,
   };

@@ -3,6 +3,7 @@ import {getErrorKind, type ApiErrorKind} from '@api/apiError';
 import {QUERY_STALE_TIME_MS, type Runtime} from '@context/runtime';
 import type {CachedPrices} from '@db/queries/priceCacheQueries';
 import type {Asset} from '@domain/asset';
+import {getLastDate} from '@domain/priceHistory';
 
 export interface LoadedPrices extends CachedPrices {
   /** False for a copy from the device's cache, or one that the server could not refresh. */
@@ -18,7 +19,11 @@ async function loadPrices(
 ): Promise<LoadedPrices> {
   try {
     const {history, isStale} = await api.fetchPrices(asset.symbol);
-    const prices = {history, fetchedAt: services.clock.getNow().toISOString()};
+    // A stale history is known to have been fresh only on the day of its last close.
+    const fetchedAt = isStale
+      ? `${getLastDate(history)}T12:00:00.000Z`
+      : services.clock.getNow().toISOString();
+    const prices = {history, fetchedAt};
     priceCache.writePrices(asset, prices);
     return {...prices, isFresh: !isStale, errorKind: null};
   } catch (error) {

@@ -9,8 +9,9 @@ import {getPriceQuery, type LoadedPrices} from './priceQuery';
 /** Arrays are in the order of the assets, and keep their identity while their content is the same. */
 export interface PricesState {
   histories: (PriceHistory | null)[];
+  /** `null` also for a history that may lack the latest closes. */
+  freshHistories: (PriceHistory | null)[];
   errorKinds: (ApiErrorKind | null)[];
-  isFresh: boolean;
   isFetching: boolean;
   oldestFetchedAt: string | undefined;
 }
@@ -18,10 +19,12 @@ export interface PricesState {
 function combineResults(results: UseQueryResult<LoadedPrices>[]): PricesState {
   return {
     histories: results.map(({data}) => data?.history ?? null),
+    freshHistories: results.map(({data, error}) =>
+      data?.isFresh && !error ? data.history : null,
+    ),
     errorKinds: results.map(({data, error}) =>
       error ? getErrorKind(error) : (data?.errorKind ?? null),
     ),
-    isFresh: results.every(({data, error}) => data?.isFresh && !error),
     isFetching: results.some(result => result.isFetching),
     oldestFetchedAt: min(results, ({data}) => data?.fetchedAt),
   };

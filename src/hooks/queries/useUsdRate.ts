@@ -23,12 +23,14 @@ async function loadUsdRate(
 }
 
 /** USD for one unit of `currency`: the latest rate, or else the last one cached. */
-export function useUsdRate(currency: Currency): UseQueryResult<number> {
+export function useUsdRate(
+  currency: Currency,
+  {isEnabled}: {isEnabled: boolean},
+): UseQueryResult<number> {
   const runtime = useRuntime();
   return useQuery({
     queryKey: ['usdRate', currency],
     queryFn: () => loadUsdRate(runtime, currency),
-    enabled: currency !== 'USD',
-    placeholderData: currency === 'USD' ? 1 : undefined,
+    enabled: isEnabled,
   });
 }

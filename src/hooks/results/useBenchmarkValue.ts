@@ -3,6 +3,7 @@ import {
   BENCHMARK_ASSET,
   calculateBenchmarkValue,
 } from '@domain/alternativeValues';
+import {getLastDate} from '@domain/priceHistory';
 import type {Holding} from '@domain/scenarioResult';
 import {usePrices} from '../queries/usePrices';
 
@@ -10,12 +11,17 @@ import {usePrices} from '../queries/usePrices';
 export function useBenchmarkValue(holding: Holding | null): number | null {
   const isApplicable =
     holding !== null && holding.asset.symbol !== BENCHMARK_ASSET.symbol;
-  const [history] = usePrices(isApplicable ? [BENCHMARK_ASSET] : []).histories;
-  return useMemo(
-    () =>
-      holding && history
-        ? calculateBenchmarkValue(holding.simulation, history)
-        : null,
-    [holding, history],
-  );
+  const {
+    histories: [history],
+    freshHistories: [freshHistory],
+  } = usePrices(isApplicable ? [BENCHMARK_ASSET] : []);
+  return useMemo(() => {
+    if (!holding || !history) {
+      return null;
+    }
+    const {simulation} = holding;
+    const isOutdated =
+      !freshHistory && getLastDate(history) < simulation.valuationDate;
+    return isOutdated ? null : calculateBenchmarkValue(simulation, history);
+  }, [holding, history, freshHistory]);
 }

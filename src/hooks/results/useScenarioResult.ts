@@ -2,9 +2,10 @@ import {useMemo} from 'react';
 import type {ApiErrorKind} from '@api/apiError';
 import {useIsOffline, useToday} from '@context/RuntimeContext';
 import type {Asset} from '@domain/asset';
+import {getEndedAsset} from '@domain/dateValidation';
 import type {ScenarioInput} from '@domain/scenarioInput';
 import {calculateScenario, type ScenarioResult} from '@domain/scenarioResult';
-import {usePrices} from '../queries/usePrices';
+import {usePrices, type PricesState} from '../queries/usePrices';
 
 export interface PriceFailure {
   asset: Asset;
@@ -23,12 +24,33 @@ export interface ScenarioResultState {
   retry: () => void;
 }
 
+/** An asset that has no history, or only an outdated one that ends too early. */
+function findBlockingFailure(
+  assets: Asset[],
+  {histories, freshHistories, errorKinds}: PricesState,
+  result: ScenarioResult | null,
+): PriceFailure | null {
+  const endedAsset =
+    result?.status === 'invalid' ? getEndedAsset(result.dateError) : null;
+  for (const [index, asset] of assets.entries()) {
+    const errorKind = errorKinds[index];
+    if (errorKind && !histories[index]) {
+      return {asset, errorKind};
+    }
+    if (asset === endedAsset && !freshHistories[index]) {
+      // Without `errorKind`, the request succeeded and the server's own copy is stale.
+      return {asset, errorKind: errorKind ?? 'server'};
+    }
+  }
+  return null;
+}
+
 /** There is a result only when every asset has its whole history. */
 export function useScenarioResult(input: ScenarioInput): ScenarioResultState {
   const today = useToday();
   const isOffline = useIsOffline();
-  const {histories, errorKinds, isFresh, isFetching, oldestFetchedAt, retry} =
-    usePrices(input.assets);
+  const prices = usePrices(input.assets);
+  const {histories, freshHistories, errorKinds} = prices;
   const result = useMemo(
     () =>
       histories.every(history => history !== null)
@@ -38,23 +60,19 @@ export function useScenarioResult(input: ScenarioInput): ScenarioResultState {
   );
   const failures = input.assets.flatMap((asset, index) => {
     const errorKind = errorKinds[index];
-    return errorKind
-      ? [{asset, errorKind, hasHistory: histories[index] !== null}]
-      : [];
+    return errorKind ? [{asset, errorKind}] : [];
   });
-  const blockingFailure = failures.find(failure => !failure.hasHistory);
+  const blockingFailure = findBlockingFailure(input.assets, prices, result);
 
   return {
-    result:
-      result ??
-      (blockingFailure
-        ? {status: 'failed', ...blockingFailure}
-        : {status: 'loading'}),
+    result: blockingFailure
+      ? {status: 'failed', ...blockingFailure}
+      : (result ?? {status: 'loading'}),
     refreshFailure:
       failures.find(failure => failure.errorKind !== 'unreachable') ?? null,
-    isFromCache: isOffline || !isFresh,
-    fetchedAt: oldestFetchedAt,
-    isFetching,
-    retry,
+    isFromCache: isOffline || freshHistories.includes(null),
+    fetchedAt: prices.oldestFetchedAt,
+    isFetching: prices.isFetching,
+    retry: prices.retry,
   };
 }

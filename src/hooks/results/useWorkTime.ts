@@ -20,11 +20,10 @@ export function useWorkTime(gainUsd: number): WorkTimeState {
     rateCurrency: currency,
     hoursPerDay,
   } = useSettings().settings;
-  const {
-    data: usdRate,
-    isError,
-    refetch,
-  } = useUsdRate(hourlyRate === null ? 'USD' : currency);
+  const {data, isError, refetch} = useUsdRate(currency, {
+    isEnabled: hourlyRate !== null && currency !== 'USD',
+  });
+  const usdRate = currency === 'USD' ? 1 : data;
   if (hourlyRate === null) {
     return {status: 'noHourlyRate'};
   }

@@ -2,14 +2,14 @@ import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {getErrorKind, type ApiErrorKind} from '@api/apiError';
 import {useIsOffline, useRuntime} from '@context/RuntimeContext';
-import {filterAssets, type Asset} from '@domain/asset';
+import {deduplicateAssets, filterAssets, type Asset} from '@domain/asset';
 import {getAssetSearchQuery, listLocalAssets} from '../queries/assetQueries';
 import {useDebouncedValue} from '../useDebouncedValue';
 import {useRootNavigation} from '../useRootNavigation';
 
 const SEARCH_DELAY_MS = 120;
 
-export interface AssetSection {
+interface AssetSection {
   name: 'recent' | 'popular' | 'cached' | 'results';
   assets: Asset[];
 }
@@ -51,10 +51,22 @@ export function useAssetPickerScreen(): AssetPickerScreenState {
   const errorKind = search.error
     ? getErrorKind(search.error)
     : offlineErrorKind;
-  const assets = errorKind
-    ? filterAssets(localAssets, debouncedQuery)
-    : (search.data ?? []);
 
+  function listMatches(): Asset[] {
+    const serverAssets = search.data ?? [];
+    if (errorKind) {
+      return filterAssets(localAssets, debouncedQuery);
+    }
+    // Until the response arrives, `serverAssets` belongs to the previous query.
+    return search.isPlaceholderData
+      ? filterAssets(
+          deduplicateAssets([...serverAssets, ...localAssets]),
+          debouncedQuery,
+        )
+      : serverAssets;
+  }
+
+  const assets = listMatches();
   const recentSymbols = recentAssets.map(asset => asset.symbol);
   const sections: AssetSection[] = isBrowsing
     ? [

@@ -1,5 +1,11 @@
 import {useStore} from 'zustand';
-import {useIsOffline, useIsPro, useRuntime} from '@context/RuntimeContext';
+import {
+  useIsOffline,
+  useIsPro,
+  useRuntime,
+  useToday,
+} from '@context/RuntimeContext';
+import type {CalendarDate} from '@domain/calendarDate';
 import type {Scenario} from '@domain/scenario';
 import {
   useScenarioActions,
@@ -16,6 +22,7 @@ export interface SavedScreenState extends ScenarioRefresh {
   scenarios: Scenario[];
   unreadableCount: number;
   now: Date;
+  today: CalendarDate;
   isPro: boolean;
   isOffline: boolean;
   actions: ScenarioActions;
@@ -26,14 +33,16 @@ export interface SavedScreenState extends ScenarioRefresh {
 export function useSavedScreen(): SavedScreenState {
   const {scenarioStore, services} = useRuntime();
   const {scenarios, unreadableCount} = useStore(scenarioStore);
+  const requirePro = useProGate();
   return {
     ...useScenarioRefresh(),
     ...useScenarioActions(),
     scenarios,
     unreadableCount,
     now: services.clock.getNow(),
+    today: useToday(),
     isPro: useIsPro(),
     isOffline: useIsOffline(),
-    openPaywall: useProGate(),
+    openPaywall: () => requirePro(),
   };
 }

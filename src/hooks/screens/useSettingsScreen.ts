@@ -25,6 +25,7 @@ interface SettingsScreenState extends SettingsState {
 export function useSettingsScreen(): SettingsScreenState {
   const {services, entitlementStore, snackbarStore} = useRuntime();
   const navigation = useRootNavigation();
+  const requirePro = useProGate();
   const {entitlement, isPaymentPending, restorePro} =
     useStore(entitlementStore);
   const {mutate: restorePurchase, isPending: isRestoring} = useMutation({
@@ -45,7 +46,7 @@ export function useSettingsScreen(): SettingsScreenState {
     hoursEditor: useHoursPerDayEditor(),
     isRestoring,
     restorePurchase,
-    openPaywall: useProGate(),
+    openPaywall: () => requirePro(),
     openPrivacyPolicy: () => navigation.navigate('PrivacyPolicy'),
   };
 }

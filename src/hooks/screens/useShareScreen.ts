@@ -51,7 +51,7 @@ export function useShareScreen(input: ScenarioInput): ShareScreenState {
     const options = {isAmountHidden: settings.isShareAmountHidden};
     const link = buildShareLink(services.linkBaseUrl, input, options);
     return holdings
-      ? `${buildShareText({input, leader: holdings[0], ...options}, localizer)}\n${link}`
+      ? `${buildShareText({input, holdings, ...options}, localizer)}\n${link}`
       : link;
   }
 

@@ -29,8 +29,9 @@ export function ResultScreen({
       dismissType="back"
       onDismiss={navigation.goBack}
       footer={
-        holdings && (
+        (holdings || result.status === 'loading') && (
           <ResultActions
+            isDisabled={!holdings}
             isSaved={state.isSaved}
             onSave={state.save}
             onShare={state.openShare}

@@ -75,15 +75,15 @@ export function buildSummaryStats(
   localizer: Localizer,
 ): Stat[] {
   const {t, formatMoney} = localizer;
-  const annualizedReturn = formatAnnualizedReturn(simulation, localizer);
+  const annualizedReturnText = formatAnnualizedReturn(simulation, localizer);
   return [
     {label: t('result.invested'), value: formatMoney(simulation.invested)},
     {
       label: t('result.dividends'),
       value: formatMoney(simulation.dividendsCash),
     },
-    ...(annualizedReturn
-      ? [{label: t('result.annualizedReturn'), value: annualizedReturn}]
+    ...(annualizedReturnText
+      ? [{label: t('result.annualizedReturn'), value: annualizedReturnText}]
       : []),
   ];
 }
@@ -173,13 +173,13 @@ export function buildMetricRows(
 ): ValueRowProps[] {
   const {t, formatMoney} = localizer;
   // A comparison has no summary card to hold the yearly return.
-  const annualizedReturn =
+  const annualizedReturnText =
     kind === 'compare' ? formatAnnualizedReturn(simulation, localizer) : null;
   const reinvestedValue = calculateReinvestedValue(simulation);
   const rows: (ValueRowProps | null)[] = [
-    annualizedReturn === null
+    annualizedReturnText === null
       ? null
-      : {title: t('result.annualizedReturn'), value: annualizedReturn},
+      : {title: t('result.annualizedReturn'), value: annualizedReturnText},
     reinvestedValue === null
       ? null
       : {

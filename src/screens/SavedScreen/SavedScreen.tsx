@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {RefreshControl, StyleSheet} from 'react-native';
-import Animated, {LinearTransition} from 'react-native-reanimated';
+import Animated, {FadeOut, LinearTransition} from 'react-native-reanimated';
 import {StatusView} from '@components/molecules/StatusView';
 import {PageFrame} from '@components/templates/PageFrame';
 import {durationsMs} from '@constants/layout';
@@ -13,6 +13,7 @@ import {ScenarioRow} from './partials/ScenarioRow';
 import {ScenarioSheet} from './partials/ScenarioSheet';
 
 const ROW_TRANSITION = LinearTransition.duration(durationsMs.medium);
+const ROW_EXIT = FadeOut.duration(durationsMs.short);
 
 export function SavedScreen({
   navigation,
@@ -29,13 +30,16 @@ export function SavedScreen({
         data={scenarios}
         keyExtractor={scenario => scenario.id}
         renderItem={({item}) => (
-          <ScenarioRow
-            scenario={item}
-            hasRefreshFailed={!isOffline && failedIds.includes(item.id)}
-            actions={actions}
-          />
+          <Animated.View exiting={ROW_EXIT}>
+            <ScenarioRow
+              scenario={item}
+              hasRefreshFailed={!isOffline && failedIds.includes(item.id)}
+              actions={actions}
+            />
+          </Animated.View>
         )}
         itemLayoutAnimation={ROW_TRANSITION}
+        skipEnteringExitingAnimations
         initialNumToRender={5}
         windowSize={5}
         refreshControl={

@@ -1,12 +1,13 @@
 import {min} from 'd3-array';
 import {getTicker} from '@domain/asset';
-import {toLocalDate} from '@domain/calendarDate';
+import {toLocalDate, type CalendarDate} from '@domain/calendarDate';
 import {roundToCents} from '@domain/money';
+import {isCloseCurrent} from '@domain/priceHistory';
 import {getValuedAsset, type Scenario} from '@domain/scenario';
 import {getTrend, type Trend} from '@domain/trend';
 import type {Localizer} from '@i18n/localizer';
 
-export interface ScenarioRowText {
+interface ScenarioRowText {
   subtitle: string;
   value: string;
   /** Has emphasis tags. */
@@ -17,10 +18,19 @@ export interface ScenarioRowText {
 
 export function describeScenario(
   scenario: Scenario,
+  today: CalendarDate,
   localizer: Localizer,
 ): ScenarioRowText {
-  const {t, formatAmount, formatMoney, formatMoneyChange} = localizer;
-  const {kind, lastValue, savedValue, lastInvested, savedInvested} = scenario;
+  const {t, formatAmount, formatDate, formatMoney, formatMoneyChange} =
+    localizer;
+  const {
+    kind,
+    lastValue,
+    savedValue,
+    lastInvested,
+    savedInvested,
+    lastCloseDate,
+  } = scenario;
   // The difference of the two values as shown.
   const change = roundToCents(lastValue) - roundToCents(savedValue);
   const newPurchases = lastInvested - savedInvested;
@@ -33,6 +43,9 @@ export function describeScenario(
     change: t('saved.change', {change: formatMoneyChange(change)}),
     changeTrend: getTrend(change),
     notes: [
+      ...(isCloseCurrent(lastCloseDate, today)
+        ? []
+        : [t('result.valueOnDate', {date: formatDate(lastCloseDate)})]),
       ...(newPurchases > 0
         ? [t('saved.newPurchases', {amount: formatAmount(newPurchases)})]
         : []),

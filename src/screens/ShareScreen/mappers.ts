@@ -1,7 +1,6 @@
-import {splitDate, type CalendarDate} from '@domain/calendarDate';
-import {getLastDate, isCloseCurrent} from '@domain/priceHistory';
-import type {ScenarioInput} from '@domain/scenarioInput';
-import type {Holding} from '@domain/scenarioResult';
+import {splitDate} from '@domain/calendarDate';
+import {isCloseCurrent} from '@domain/priceHistory';
+import {findLatestValuationDate, type Holding} from '@domain/scenarioResult';
 import type {Simulation} from '@domain/simulation';
 import {getTrend, type Trend} from '@domain/trend';
 import {getWorkTimeBucket, type WorkTime} from '@domain/workTime';
@@ -12,21 +11,18 @@ import {
   getSentenceName,
   preventDateWrapping,
 } from '@i18n/scenarioMessages';
-import {buildShareQuestion} from '@i18n/shareMessages';
+import {buildShareQuestion, type ShareSubject} from '@i18n/shareMessages';
 
-interface CardSource {
-  input: ScenarioInput;
-  holdings: Holding[];
+interface CardSource extends ShareSubject {
   /** Of the first holding. */
   workTime: WorkTime | null;
-  isAmountHidden: boolean;
   isWorkTimeExact: boolean;
 }
 
-export interface CardHolding {
+interface CardHolding {
   name: string;
   figure: string;
-  /** Empty when `figure` says it all. */
+  /** Empty in a comparison with the amount hidden. */
   detail: string;
   trend: Trend;
 }
@@ -45,7 +41,7 @@ const MIN_COARSE_MULTIPLE = 2;
 
 function describeMultiple(
   {currentValue, invested}: Simulation,
-  {t, formatNumber, formatOneDecimal}: Localizer,
+  {t, formatOneDecimal, formatTwoDecimals}: Localizer,
 ): string {
   const multiple = currentValue / invested;
   if (multiple < 0.01) {
@@ -54,14 +50,9 @@ function describeMultiple(
   return t('share.multiple', {
     multiple:
       multiple < MIN_COARSE_MULTIPLE
-        ? formatNumber(multiple)
+        ? formatTwoDecimals(multiple)
         : formatOneDecimal(multiple),
   });
-}
-
-function findLatestDate(holdings: Holding[]): CalendarDate {
-  const dates = holdings.map(({simulation}) => simulation.valuationDate);
-  return getLastDate({dates: dates.sort()});
 }
 
 /** Adds the year to an asset whose prices end before the card's date. */
@@ -71,7 +62,7 @@ function buildHoldingName(
   {t}: Localizer,
 ): string {
   const name = getSentenceName(asset);
-  return isCloseCurrent(valuationDate, findLatestDate(holdings))
+  return isCloseCurrent(valuationDate, findLatestValuationDate(holdings))
     ? name
     : t('share.endedAsset', {asset: name, year: splitDate(valuationDate).year});
 }
@@ -122,19 +113,16 @@ export function buildCardText(
   source: CardSource,
   localizer: Localizer,
 ): CardText {
-  const {input, holdings, isAmountHidden} = source;
+  const {holdings, isAmountHidden} = source;
   return {
-    question: buildShareQuestion(
-      {input, leader: holdings[0], isAmountHidden},
-      preventDateWrapping(localizer),
-    ),
+    question: buildShareQuestion(source, preventDateWrapping(localizer)),
     holdings: holdings.map(holding =>
       describeHolding(holding, source, localizer),
     ),
     isFigureColored: isAmountHidden,
     workTime: describeWorkTime(source, localizer),
     asOf: localizer.t('share.asOf', {
-      date: localizer.formatDate(findLatestDate(holdings)),
+      date: localizer.formatDate(findLatestValuationDate(holdings)),
     }),
   };
 }

@@ -1,5 +1,5 @@
 import {useEffect, type ReactElement} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Platform} from 'react-native';
 import {Typography, type TypographyProps} from '../Typography';
 
 /** Text that a screen reader announces when it appears or changes. */
@@ -8,7 +8,14 @@ export function AlertText(
 ): ReactElement {
   const {children} = props;
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(children);
+    if (Platform.OS === 'ios') {
+      // Without `queue`, VoiceOver interrupts the previous announcement.
+      AccessibilityInfo.announceForAccessibilityWithOptions(children, {
+        queue: true,
+      });
+    } else {
+      AccessibilityInfo.announceForAccessibility(children);
+    }
   }, [children]);
   return <Typography role="alert" {...props} />;
 }

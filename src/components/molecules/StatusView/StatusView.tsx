@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AlertText} from '@components/atoms/AlertText';
 import {Button} from '@components/atoms/Button';
-import {Typography} from '@components/atoms/Typography';
 import type {IconName} from '@constants/icons';
 import {spacing} from '@constants/layout';
 import type {Tone} from '@constants/theme';
@@ -31,9 +30,9 @@ export function StatusView({
       <AlertText variant="heading" align="center" style={styles.title}>
         {title}
       </AlertText>
-      <Typography color="textMuted" align="center" style={styles.message}>
+      <AlertText color="textMuted" align="center" style={styles.message}>
         {message}
-      </Typography>
+      </AlertText>
       {action && <Button {...action} style={styles.button} />}
     </View>
   );

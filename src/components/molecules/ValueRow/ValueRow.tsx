@@ -23,7 +23,7 @@ export function ValueRow({
       <View style={styles.line}>
         <Typography style={styles.title}>{title}</Typography>
         <Typography
-          isNumeric={!value.includes(' ')}
+          isNumeric
           weight="semibold"
           color={valueColor}
           style={styles.value}>

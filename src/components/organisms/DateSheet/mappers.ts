@@ -38,10 +38,10 @@ const PREFIX_LENGTHS = {
 export function getPartLabel(
   date: CalendarDate,
   partName: DatePartName,
-  {formatMonthName}: Localizer,
+  {formatLongMonth}: Localizer,
 ): string {
   return partName === 'month'
-    ? formatMonthName(date)
+    ? formatLongMonth(date)
     : String(splitDate(date)[partName]);
 }
 

@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -81,6 +82,15 @@ export function ModalSheet({
     transform: [{translateY: (1 - progress.get()) * height}],
   }));
 
+  /** A press that is meant to close the keyboard must not discard the typed text. */
+  function handleBackdropPress(): void {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else {
+      onBack();
+    }
+  }
+
   if (!isOpen && !isMounted) {
     return null;
   }
@@ -97,9 +107,10 @@ export function ModalSheet({
           backdropOpacity,
         ]}>
         <Pressable
+          testID="sheet-backdrop"
           aria-hidden
           tabIndex={-1}
-          onPress={onBack}
+          onPress={handleBackdropPress}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>

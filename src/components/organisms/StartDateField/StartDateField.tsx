@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {IconTile} from '@components/molecules/IconTile';
 import {ListRow} from '@components/molecules/ListRow';
 import {useLocalizer} from '@context/LocalizerContext';
@@ -8,6 +8,8 @@ import {DateSheet} from '../DateSheet';
 
 /** How far back the sheet opens when no date is chosen. */
 const INITIAL_MONTHS_AGO = 120;
+/** The narrowest window, at font scale 1, that fits two dates beside the tile. */
+const MIN_INLINE_TILE_WINDOW_WIDTH = 360;
 
 interface StartDateFieldProps {
   date: CalendarDate | null;
@@ -31,16 +33,19 @@ export function StartDateField({
   const {t, formatDate} = useLocalizer();
   const [isOpen, setIsOpen] = useState(false);
   const defaultDate = addMonths(today, -INITIAL_MONTHS_AGO);
+  const {width, fontScale} = useWindowDimensions();
+  const hasTile =
+    !isInline || width / fontScale >= MIN_INLINE_TILE_WINDOW_WIDTH;
   return (
     <>
       <ListRow
         label={t('form.startDate')}
         title={date ? formatDate(date) : t('form.chooseDate')}
         titleColor={date ? 'text' : 'primary'}
-        leading={<IconTile icon="calendar" />}
+        leading={hasTile && <IconTile icon="calendar" />}
         trailing={isInline ? null : undefined}
         onPress={() => setIsOpen(true)}
-        style={isInline && styles.inline}
+        style={isInline && (hasTile ? styles.inlineWithTile : styles.inline)}
       />
       <DateSheet
         title={t('form.startDate')}
@@ -61,6 +66,7 @@ export function StartDateField({
 }
 
 const styles = StyleSheet.create({
-  // The basis is the tile's width, so that both dates get the same room.
-  inline: {flexGrow: 1, flexShrink: 1, flexBasis: 52},
+  inline: {flex: 1},
+  // The basis is the tile's width, so that both dates have equal width.
+  inlineWithTile: {flexGrow: 1, flexShrink: 1, flexBasis: 52},
 });

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Button} from '@components/atoms/Button';
 import {RichText} from '@components/atoms/RichText';
 import {PageTitle} from '@components/molecules/PageTitle';
-import {LinkNoticeBanner} from '@components/organisms/LinkNoticeBanner';
+import {LinkNotices} from '@components/organisms/LinkNotices';
 import {SCREEN_MARGIN, spacing} from '@constants/layout';
 import {useLocalizer} from '@context/LocalizerContext';
 import type {ScenarioInput} from '@domain/scenarioInput';
@@ -43,7 +43,7 @@ export function FormPage({
     <PageFrame>
       <PageScrollView>
         <PageTitle title={title} subtitle={subtitle} />
-        {linkNotice && <LinkNoticeBanner {...linkNotice} />}
+        {linkNotice && <LinkNotices {...linkNotice} />}
         {children}
         {input && (
           <RichText

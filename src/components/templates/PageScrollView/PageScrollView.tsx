@@ -1,6 +1,6 @@
 import type {ComponentProps, ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {CARD_GAP, SCREEN_MARGIN} from '@constants/layout';
+import {SURFACE_SPACING, SCREEN_MARGIN} from '@constants/layout';
 
 export function PageScrollView({
   contentContainerStyle,
@@ -19,7 +19,7 @@ export function PageScrollView({
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    gap: CARD_GAP,
+    gap: SURFACE_SPACING,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SCREEN_MARGIN,
   },

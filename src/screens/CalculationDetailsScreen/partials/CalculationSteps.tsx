@@ -7,7 +7,7 @@ import {ListRow} from '@components/molecules/ListRow';
 import {RowGroup} from '@components/molecules/RowGroup';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {ValueRow} from '@components/molecules/ValueRow';
-import {CARD_GAP, spacing} from '@constants/layout';
+import {SURFACE_SPACING, spacing} from '@constants/layout';
 import {useLocalizer} from '@context/LocalizerContext';
 import type {ScenarioInput} from '@domain/scenarioInput';
 import type {Holding} from '@domain/scenarioResult';
@@ -68,7 +68,7 @@ export function CalculationSteps({
 }
 
 const styles = StyleSheet.create({
-  steps: {gap: CARD_GAP, marginBottom: -spacing.sm},
+  steps: {gap: SURFACE_SPACING, marginBottom: -spacing.sm},
   asset: {paddingVertical: 0},
   assumptions: {gap: spacing.sm},
 });

@@ -1,6 +1,6 @@
 import {range} from 'd3-array';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {BrandSurface} from '@components/atoms/BrandSurface';
 import {Typography} from '@components/atoms/Typography';
 import {
@@ -30,10 +30,13 @@ const LINE_STYLES: LineStyle[] = [
   {variant: 'area', color: brandTheme.colors.gain},
   getInvestedLineStyle(brandTheme),
 ];
+/** In a shorter window, the full card would push the feature list out of view. */
+const MIN_FULL_CARD_WINDOW_HEIGHT = 720;
 
 export function OfferCard(): ReactElement {
   const {t} = useLocalizer();
   const [width, handleLayout] = useMeasuredWidth();
+  const isCompact = useWindowDimensions().height < MIN_FULL_CARD_WINDOW_HEIGHT;
   return (
     <BrandSurface style={styles.card}>
       <Typography variant="overline" color="textMuted">
@@ -41,23 +44,25 @@ export function OfferCard(): ReactElement {
       </Typography>
       <Typography
         role="heading"
-        variant="title"
+        variant={isCompact ? 'cardFigure' : 'title'}
         maxFontSizeMultiplier={maxFontScales.constrained}>
         {t('paywall.title')}
       </Typography>
-      <View onLayout={handleLayout} style={styles.chart}>
-        <Sparkline
-          columns={COLUMNS}
-          lineStyles={LINE_STYLES}
-          width={width}
-          height={108}
-        />
-      </View>
+      {!isCompact && (
+        <View onLayout={handleLayout} style={styles.chart}>
+          <Sparkline
+            columns={COLUMNS}
+            lineStyles={LINE_STYLES}
+            width={width}
+            height={108}
+          />
+        </View>
+      )}
     </BrandSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {gap: spacing.sm, paddingBottom: spacing.md},
-  chart: {marginTop: -spacing.sm},
+  card: {gap: spacing.sm},
+  chart: {marginVertical: -spacing.sm},
 });

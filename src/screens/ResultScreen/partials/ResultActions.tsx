@@ -5,12 +5,14 @@ import {spacing} from '@constants/layout';
 import {useLocalizer} from '@context/LocalizerContext';
 
 interface ResultActionsProps {
+  isDisabled: boolean;
   isSaved: boolean;
   onSave: () => void;
   onShare: () => void;
 }
 
 export function ResultActions({
+  isDisabled,
   isSaved,
   onSave,
   onShare,
@@ -22,12 +24,14 @@ export function ResultActions({
         variant={isSaved ? 'success' : 'secondary'}
         icon={isSaved ? 'check' : 'bookmark'}
         label={t(isSaved ? 'result.saved' : 'common.save')}
+        isDisabled={isDisabled}
         onPress={onSave}
         style={styles.button}
       />
       <Button
         icon="share"
         label={t('common.share')}
+        isDisabled={isDisabled}
         onPress={onShare}
         style={styles.button}
       />

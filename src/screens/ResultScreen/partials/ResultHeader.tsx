@@ -8,7 +8,7 @@ import {maxFontScales} from '@constants/typography';
 import {useLocalizer} from '@context/LocalizerContext';
 import type {ScenarioInput} from '@domain/scenarioInput';
 import type {Holding} from '@domain/scenarioResult';
-import {describeInput} from '@i18n/scenarioMessages';
+import {describeInput, preventDateWrapping} from '@i18n/scenarioMessages';
 import {buildHeadline} from '../mappers';
 
 interface ResultHeaderProps {
@@ -34,8 +34,11 @@ export function ResultHeader({
           maxFontSizeMultiplier={maxFontScales.constrained}>
           {buildHeadline(input, holdings, localizer)}
         </Typography>
-        <Typography variant="small" color="textMuted">
-          {describeInput(input, localizer)}
+        <Typography
+          variant="small"
+          color="textMuted"
+          maxFontSizeMultiplier={maxFontScales.constrained}>
+          {describeInput(input, preventDateWrapping(localizer))}
         </Typography>
       </View>
       <TextButton label={localizer.t('result.editInputs')} onPress={onEdit} />

@@ -6,7 +6,7 @@ import {Skeleton} from '@components/atoms/Skeleton';
 import {Surface} from '@components/atoms/Surface';
 import {RowGroup} from '@components/molecules/RowGroup';
 import {RowSkeleton} from '@components/molecules/RowSkeleton';
-import {CARD_GAP, spacing} from '@constants/layout';
+import {SURFACE_SPACING, spacing} from '@constants/layout';
 import {useLocalizer} from '@context/LocalizerContext';
 import type {ScenarioInput} from '@domain/scenarioInput';
 
@@ -46,6 +46,11 @@ export function ResultSkeleton({
         <Skeleton height={kind === 'dca' ? 218 : 198} />
         <ColumnsSkeleton />
       </Surface>
+      {kind === 'dca' && (
+        <Surface>
+          <ColumnsSkeleton />
+        </Surface>
+      )}
       <RowGroup>
         {assets.map(({symbol}) => (
           <RowSkeleton key={symbol} />
@@ -56,7 +61,7 @@ export function ResultSkeleton({
 }
 
 const styles = StyleSheet.create({
-  page: {gap: CARD_GAP},
+  page: {gap: SURFACE_SPACING},
   summary: {gap: 6},
   divider: {marginVertical: spacing.md - 6},
   columns: {flexDirection: 'row', justifyContent: 'space-between'},

@@ -61,10 +61,15 @@ function WorkTimeRow({
             duration: describeWorkDuration(state.workTime, localizer),
           })}
           titleWeight="regular"
-          subtitle={t('workTime.detail', {
-            days: formatOneDecimal(state.workTime.days),
-            rate: formatAmount(state.hourlyRate, state.currency),
-          })}
+          subtitle={t(
+            state.workTime.unit === 'days'
+              ? 'workTime.detail.rate'
+              : 'workTime.detail.daysAndRate',
+            {
+              days: formatOneDecimal(state.workTime.days),
+              rate: formatAmount(state.hourlyRate, state.currency),
+            },
+          )}
           onPress={onEditRate}
         />
       );

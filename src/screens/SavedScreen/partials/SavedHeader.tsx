@@ -1,12 +1,12 @@
-import {max} from 'd3-array';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Badge} from '@components/atoms/Badge';
 import {Banner} from '@components/molecules/Banner';
 import {PageTitle} from '@components/molecules/PageTitle';
-import {CARD_GAP, SCREEN_MARGIN} from '@constants/layout';
+import {SURFACE_SPACING, SCREEN_MARGIN} from '@constants/layout';
 import {useLocalizer} from '@context/LocalizerContext';
 import {FREE_SCENARIO_LIMIT} from '@domain/entitlement';
+import {findAsOfDate} from '@domain/priceHistory';
 import type {SavedScreenState} from '@hooks/screens/useSavedScreen';
 import {describeLastUpdate} from '../mappers';
 
@@ -24,7 +24,7 @@ export function SavedHeader({state}: {state: SavedScreenState}): ReactElement {
   const isAtLimit = !isPro && scenarios.length >= FREE_SCENARIO_LIMIT;
   const usage = {used: scenarios.length, limit: FREE_SCENARIO_LIMIT};
   const lastUpdate = describeLastUpdate(scenarios, state.now, localizer);
-  const lastCloseDate = max(scenarios, scenario => scenario.lastCloseDate);
+  const closeDates = scenarios.map(scenario => scenario.lastCloseDate);
   const hasFailedRow = scenarios.some(({id}) => failedIds.includes(id));
   const retryAction = {label: t('common.retry'), onPress: state.refreshAll};
 
@@ -45,11 +45,13 @@ export function SavedHeader({state}: {state: SavedScreenState}): ReactElement {
           )
         }
       />
-      {isOffline && lastCloseDate && (
+      {isOffline && scenarios.length > 0 && (
         <Banner
           tone="warning"
           icon="history"
-          text={t('common.pricesAsOf', {date: formatDate(lastCloseDate)})}
+          text={t('common.pricesAsOf', {
+            date: formatDate(findAsOfDate(closeDates, state.today)),
+          })}
           action={retryAction}
         />
       )}
@@ -72,7 +74,7 @@ export function SavedHeader({state}: {state: SavedScreenState}): ReactElement {
         <Banner
           tone="primary"
           icon="lock"
-          text={t('saved.limitReached')}
+          text={t('saved.limitReached', usage)}
           action={{label: t('common.seePro'), onPress: state.openPaywall}}
         />
       )}
@@ -82,8 +84,8 @@ export function SavedHeader({state}: {state: SavedScreenState}): ReactElement {
 
 const styles = StyleSheet.create({
   header: {
-    gap: CARD_GAP,
+    gap: SURFACE_SPACING,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: CARD_GAP,
+    paddingBottom: SURFACE_SPACING,
   },
 });

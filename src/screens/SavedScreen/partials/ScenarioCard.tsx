@@ -9,6 +9,7 @@ import {IconTile} from '@components/molecules/IconTile';
 import {Sparkline} from '@components/molecules/Sparkline';
 import {spacing} from '@constants/layout';
 import {useLocalizer} from '@context/LocalizerContext';
+import {useToday} from '@context/RuntimeContext';
 import {useTheme} from '@context/ThemeContext';
 import type {Scenario} from '@domain/scenario';
 import {getTrendColor} from '@utils/trendStyle';
@@ -29,9 +30,11 @@ export function ScenarioCard({
 }: ScenarioCardProps): ReactElement {
   const localizer = useLocalizer();
   const theme = useTheme();
+  const today = useToday();
   const {width} = useWindowDimensions();
   const {subtitle, value, change, changeTrend, notes} = describeScenario(
     scenario,
+    today,
     localizer,
   );
   const columns = useMemo(() => [scenario.sparkline], [scenario.sparkline]);

@@ -5,7 +5,12 @@ import {Icon} from '@components/atoms/Icon';
 import {IconButton} from '@components/atoms/IconButton';
 import {Touchable} from '@components/atoms/Touchable';
 import {Typography} from '@components/atoms/Typography';
-import {CARD_GAP, radius, SCREEN_MARGIN, spacing} from '@constants/layout';
+import {
+  SURFACE_SPACING,
+  radius,
+  SCREEN_MARGIN,
+  spacing,
+} from '@constants/layout';
 import {useLocalizer} from '@context/LocalizerContext';
 import {useTheme} from '@context/ThemeContext';
 import type {Scenario} from '@domain/scenario';
@@ -94,7 +99,7 @@ export const ScenarioRow = memo(SwipeableScenario);
 const styles = StyleSheet.create({
   row: {
     marginHorizontal: SCREEN_MARGIN,
-    marginBottom: CARD_GAP,
+    marginBottom: SURFACE_SPACING,
     borderRadius: radius.card,
   },
   menuButton: {position: 'absolute', top: 14, right: spacing.xs},
@@ -103,7 +108,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     marginRight: SCREEN_MARGIN,
-    marginBottom: CARD_GAP,
+    marginBottom: SURFACE_SPACING,
     borderRadius: radius.card,
   },
 });

@@ -16,6 +16,7 @@ export function CardRanking({
   text: CardText;
 }): ReactElement {
   const figureLength = Math.max(...holdings.map(({figure}) => figure.length));
+  const hasDetailColumn = figureLength <= MAX_FIGURE_LENGTH_WITH_DETAIL;
   return (
     <View style={styles.ranking}>
       {holdings.map(({name, figure, detail, trend}, index) => (
@@ -27,17 +28,23 @@ export function CardRanking({
             style={styles.name}>
             {name}
           </CardTypography>
-          <CardTypography
-            isNumeric
-            variant="caption"
-            color={getTrendColor(trend)}>
-            {figureLength <= MAX_FIGURE_LENGTH_WITH_DETAIL && detail}
-          </CardTypography>
+          {hasDetailColumn && (
+            <CardTypography
+              isNumeric
+              variant="caption"
+              color={getTrendColor(trend)}>
+              {detail}
+            </CardTypography>
+          )}
           <CardTypography
             isNumeric
             weight="semibold"
             align="right"
-            style={{minWidth: figureLength * FIGURE_CHARACTER_WIDTH}}
+            style={
+              hasDetailColumn && {
+                minWidth: figureLength * FIGURE_CHARACTER_WIDTH,
+              }
+            }
             color={isFigureColored ? getTrendColor(trend) : 'text'}>
             {figure}
           </CardTypography>

@@ -27,7 +27,7 @@ export function ScrubArea({
   const localizer = useLocalizer();
   const [steppedIndex, setSteppedIndex] = useState(Infinity);
   const {lastIndex} = data;
-  const spokenIndex = Math.min(steppedIndex, lastIndex);
+  const accessibilityIndex = Math.min(steppedIndex, lastIndex);
 
   const moveCursor = ({x}: {x: number}): void => {
     'worklet';
@@ -53,7 +53,7 @@ export function ScrubArea({
     const stepSize = Math.ceil(lastIndex / STEP_COUNT);
     const change =
       nativeEvent.actionName === 'increment' ? stepSize : -stepSize;
-    const index = Math.min(Math.max(spokenIndex + change, 0), lastIndex);
+    const index = Math.min(Math.max(accessibilityIndex + change, 0), lastIndex);
     setSteppedIndex(index);
     activeIndex.set(index);
   }
@@ -68,7 +68,7 @@ export function ScrubArea({
           first: describeIndex(0),
           last: describeIndex(lastIndex),
         })}
-        aria-valuetext={describeIndex(spokenIndex)}
+        aria-valuetext={describeIndex(accessibilityIndex)}
         accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={handleStep}
         style={{height: scale.height}}>
