@@ -1,4 +1,4 @@
-use std::{env, net::SocketAddr, time::Duration};
+use std::{env, net::SocketAddr, num::NonZeroU32, time::Duration};
 
 use axum::http::{HeaderName, HeaderValue};
 use clap::{Args, CommandFactory, FromArgMatches, Parser};
@@ -27,6 +27,10 @@ pub struct Config {
     /// Requests allowed for each client. 0 turns the limit off.
     #[arg(long, env, default_value_t = 600)]
     pub rate_limit_per_minute: u32,
+
+    /// Searches sent to the provider, for all clients. The rest of its quota is left for prices.
+    #[arg(long, env, default_value = "1500")]
+    pub provider_searches_per_hour: NonZeroU32,
 
     /// Header in which a trusted proxy sends the client's address. Its last entry is used.
     #[arg(long, env)]

@@ -69,7 +69,7 @@ pub async fn enforce_rate_limit(
     request: Request,
     next: Next,
 ) -> Result<Response, ApiError> {
-    // A phone reads any failure of /health as being offline.
+    // Load balancers and phones poll /health, which must not use up a client's limit.
     if let Some(rate_limiter) = rate_limiter
         && request.uri().path() != "/health"
     {

@@ -11,6 +11,7 @@ use std::{
     time::Duration,
 };
 
+use governor::{DefaultDirectRateLimiter, Quota, RateLimiter};
 use sqlx::PgPool;
 use tokio::time::Instant;
 
@@ -62,6 +63,7 @@ pub struct MarketData {
     price_ttl: Duration,
     provider_timeout: Duration,
     refresh_outcomes: RefreshOutcomes,
+    search_limiter: DefaultDirectRateLimiter,
     is_equity_catalogue_ready: AtomicBool,
     is_crypto_catalogue_ready: AtomicBool,
 }
@@ -77,6 +79,7 @@ impl MarketData {
             price_ttl,
             provider_timeout: config.provider_timeout,
             refresh_outcomes: refresh::build_outcome_cache(price_ttl),
+            search_limiter: RateLimiter::direct(Quota::per_hour(config.provider_searches_per_hour)),
             is_equity_catalogue_ready: AtomicBool::new(false),
             is_crypto_catalogue_ready: AtomicBool::new(false),
         }))

@@ -12,6 +12,7 @@ use crate::{
         search::{SearchQuery, SearchTerms},
         symbol::{Market, Symbol},
     },
+    provider::ProviderError,
 };
 
 const POPULAR_ASSET_COUNT: usize = 12;
@@ -135,6 +136,7 @@ impl MarketData {
     }
 
     pub(super) async fn download_names(&self, query: &str) -> Result<()> {
+        self.search_limiter.check().map_err(|_| ProviderError::RateLimited)?;
         let names = self.provider.search_names(query).await?;
         db::assets::update_names(&self.pool, &names.delisted, NameScope::UnnamedDelisted).await?;
         db::assets::update_names(&self.pool, &names.active, NameScope::AnyListing).await?;

@@ -1,3 +1,5 @@
+use std::num::NonZeroU32;
+
 use serde_json::json;
 use sqlx::PgPool;
 
@@ -170,6 +172,21 @@ async fn repeated_search_sends_no_provider_request(pool: PgPool) {
     let symbols = start_server(&pool, &provider).await.search_symbols(" ANVIL ").await;
 
     assert_eq!(symbols, ["ACME"]);
+    assert_eq!(provider.count_requests(SEARCH_PATH).await, 1);
+}
+
+#[sqlx::test]
+async fn search_over_the_hourly_limit_sends_no_provider_request(pool: PgPool) {
+    let provider = MockProvider::start().await;
+    let client = start_server_with(&pool, &provider, |config| {
+        config.provider_searches_per_hour = NonZeroU32::new(1).unwrap();
+    })
+    .await;
+    client.search_assets("anvil").await;
+
+    let response = client.get("/assets?q=hammer").await;
+
+    assert_error(response, 429, "rate_limited").await;
     assert_eq!(provider.count_requests(SEARCH_PATH).await, 1);
 }
 
