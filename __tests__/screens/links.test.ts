@@ -8,6 +8,7 @@ import {
   openResult,
   openSharePreview,
   openUrl,
+  selectSearchResult,
 } from '../support/flows';
 import {
   advanceTimers,
@@ -225,6 +226,17 @@ describe('while the app runs', () => {
 
       expect(listRowTexts('Asset')).toContain('The Coca-Cola Company');
     });
+  });
+
+  test('a lookup that ends while the picker is open does not duplicate the picked asset', async () => {
+    await setNetwork(services, 'slow', 'q=AAPL');
+    await openUrl(services, buildLink({kind: 'compare', assets: 'AAPL,KO'}));
+    await pressButton(/Asset 1/);
+    await advanceTimers(SLOW_RESPONSE_DELAY_MS);
+
+    await selectSearchResult('KO');
+
+    expect(screen.getAllByText('The Coca-Cola Company')).toHaveLength(1);
   });
 
   describe('a failed asset lookup', () => {

@@ -92,6 +92,11 @@ export const FORM_STATES = {
         parameters: LUMP_SUM,
         expectedText: 'Filled in from a shared link',
       },
+      'link-loading': {
+        parameters: LUMP_SUM,
+        network: 'timeout',
+        expectedText: 'Opening a shared link…',
+      },
       'link-amount-hidden': {
         parameters: {...LUMP_SUM, amount: undefined},
         expectedText: /^The sender kept/,
@@ -154,7 +159,7 @@ export const FORM_STATES = {
       'offline-empty': {network: 'offline', expectedText: 'Needs connection'},
       'already-added': {
         parameters: TWO_ASSETS,
-        steps: [/Asset 1/],
+        steps: ['OK', /Asset 1/],
         expectedText: 'Added',
       },
       'long-name': {recentSymbols: ['SAMPLE']},
@@ -191,7 +196,7 @@ export const FORM_STATES = {
       },
       'long-name': {parameters: LONG_NAME_COMPARISON, expectedText: 'Asset 2'},
       dark: DARK,
-      spanish: {...SPANISH, steps: [], expectedText: /enlace/},
+      spanish: {...SPANISH, steps: [], expectedText: /^Datos de un enlace/},
     },
   ),
 };

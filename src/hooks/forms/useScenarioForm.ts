@@ -123,7 +123,10 @@ export function useScenarioForm(initialKind: ScenarioKind): ScenarioForm {
 
   function pickAsset(index: number): void {
     assetPickerCallback.set(asset => {
-      const slots = [...getValues('assets')];
+      // A link's lookup can fill another slot with `asset` while the picker is open.
+      const slots = getValues('assets').map(slot =>
+        slot?.symbol === asset.symbol ? null : slot,
+      );
       slots[index] = asset;
       setValue('assets', slots);
     });

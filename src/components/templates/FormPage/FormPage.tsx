@@ -4,11 +4,12 @@ import {Button} from '@components/atoms/Button';
 import {RichText} from '@components/atoms/RichText';
 import {PageTitle} from '@components/molecules/PageTitle';
 import {LinkNotices} from '@components/organisms/LinkNotices';
-import {SCREEN_MARGIN, spacing} from '@constants/layout';
+import {spacing} from '@constants/layout';
 import {useLocalizer} from '@context/LocalizerContext';
 import type {ScenarioInput} from '@domain/scenarioInput';
 import {buildQuestion} from '@i18n/scenarioMessages';
 import type {LinkNoticeState} from '@interfaces/forms';
+import {PageFooter} from '../PageFooter';
 import {PageFrame} from '../PageFrame';
 import {PageScrollView} from '../PageScrollView';
 
@@ -56,21 +57,17 @@ export function FormPage({
           </RichText>
         )}
       </PageScrollView>
-      <Button
-        label={title}
-        isDisabled={input === null}
-        onPress={handleSubmit}
-        style={styles.submit}
-      />
+      <PageFooter>
+        <Button
+          label={title}
+          isDisabled={input === null}
+          onPress={handleSubmit}
+        />
+      </PageFooter>
     </PageFrame>
   );
 }
 
 const styles = StyleSheet.create({
   question: {marginTop: spacing.sm, marginHorizontal: spacing.lg},
-  submit: {
-    marginHorizontal: SCREEN_MARGIN,
-    marginTop: spacing.sm,
-    marginBottom: spacing.md,
-  },
 });

@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '@components/atoms/IconButton';
 import {Typography} from '@components/atoms/Typography';
-import {MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing} from '@constants/layout';
+import {MIN_TOUCH_SIZE, spacing} from '@constants/layout';
 import {useLocalizer} from '@context/LocalizerContext';
-import {useTheme} from '@context/ThemeContext';
+import {PageFooter} from '../PageFooter';
 import {PageFrame} from '../PageFrame';
 
 interface StackPageProps {
@@ -26,7 +26,6 @@ export function StackPage({
   children,
 }: StackPageProps): ReactElement {
   const {t} = useLocalizer();
-  const {colors} = useTheme();
   const {bottom} = useSafeAreaInsets();
   return (
     <PageFrame>
@@ -49,11 +48,7 @@ export function StackPage({
       </View>
       <View style={[styles.body, {paddingBottom: bottom}]}>
         {children}
-        {footer && (
-          <View style={[styles.footer, {borderColor: colors.border}]}>
-            {footer}
-          </View>
-        )}
+        {footer && <PageFooter>{footer}</PageFooter>}
       </View>
     </PageFrame>
   );
@@ -68,10 +63,4 @@ const styles = StyleSheet.create({
   },
   title: {flex: 1, marginRight: MIN_TOUCH_SIZE},
   body: {flex: 1},
-  footer: {
-    gap: spacing.md,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-  },
 });
