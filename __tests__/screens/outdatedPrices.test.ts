@@ -21,8 +21,18 @@ describe('a start date after the end of a cached history', () => {
     await openResult(services, {startDate: '2027-02-01'});
   });
 
-  test('shows the request error, not a date error', () => {
-    expect(listAlerts()[0]).toBe('Too many requests');
+  test('shows the request error above the date error', () => {
+    expect(listAlerts().slice(0, 3)).toEqual([
+      'Our server is busy and couldn’t load AAPL. Try again in a few minutes.',
+      'These prices may be out of date',
+      'Try another date',
+    ]);
+  });
+
+  test('offers the last cached date', async () => {
+    await pressButton('Use Jan 7, 2027');
+
+    expect(queryCurrentValue()).toHaveTextContent('$1,000.00');
   });
 
   test('gives the result after Retry', async () => {
@@ -38,14 +48,24 @@ describe('a history that the server marks stale', () => {
   beforeEach(async () => {
     services = await launchApp({
       now: '2027-01-28T10:00:00Z',
-      histories: [{...APPLE, isStale: true}],
+      histories: [
+        {...APPLE, isStale: true, fetchedAt: '2027-01-08T12:00:00.123456Z'},
+      ],
     });
   });
 
-  test('gives a server error for a start date after its end', async () => {
+  test('is flagged above the error of a later start date', async () => {
     await openResult(services, {startDate: '2027-01-20'});
 
-    expect(listAlerts()[0]).toBe('Something went wrong');
+    expect(listAlerts()[0]).toBe('These prices may be out of date');
+  });
+
+  test('dates a saved valuation by the server’s download', async () => {
+    await saveScenario(services);
+
+    await openTab('Saved');
+
+    expect(screen.getByText('Updated Jan 8, 2027')).toBeOnTheScreen();
   });
 
   test('is not saved as a fresh valuation', async () => {
@@ -71,14 +91,14 @@ describe('a comparison that a delisted asset leads', () => {
     expect(listAlerts()).toEqual(['Prices as of Jan 7, 2027']);
   });
 
-  test('dates its share message by the listed asset', async () => {
+  test('gives both dates in its share message', async () => {
     const share = jest.spyOn(services.shareSheet, 'share');
     await openSharePreview();
 
     await pressButton('Link only');
 
     expect(share.mock.lastCall[0].message).toContain(
-      'As of Jan 7, 2027, Twitter did best',
+      'As of Jan 7, 2027, Twitter did best: $9,000.00 (+800.0%), at its price on Oct 27, 2022.',
     );
   });
 });

@@ -17,6 +17,7 @@ type AssetFields = Pick<Asset, 'symbol'> &
 
 interface FakeHistory extends AssetFields, RawHistory {
   isStale?: boolean;
+  fetchedAt?: string;
 }
 
 export interface FakeApiOptions {
@@ -103,6 +104,7 @@ export function createFakeApi(options: FakeApiOptions = {}): FakeApi {
           amountPerShare: row.divCash / row.laterSplitFactor,
         })),
       isStale: history.isStale ?? false,
+      fetchedAt: history.fetchedAt,
     } satisfies Schemas['PricesResponse']);
   }
 

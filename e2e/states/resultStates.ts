@@ -117,6 +117,19 @@ export const RESULT_STATES = {
         expectedText: 'Something went wrong',
       },
       // The form reports this error itself when the history arrives before Calculate is pressed.
+      'no-cached-close': {
+        steps: [
+          app => app.waitForPriceCache(),
+          app =>
+            app.launch({
+              now: '2027-01-10T10:00:00Z',
+              parameters: {...LUMP_SUM, startDate: '2027-01-09'},
+              network: 'offline',
+            }),
+          'Calculate',
+        ],
+        expectedText: 'These prices may be out of date',
+      },
       'no-close-yet': {
         now: '2027-01-10T10:00:00Z',
         parameters: {...LUMP_SUM, startDate: '2027-01-09'},

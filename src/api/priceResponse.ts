@@ -6,6 +6,8 @@ export interface FetchedPrices {
   history: PriceHistory;
   /** The server could not refresh the history and sent its stored copy. */
   isStale: boolean;
+  /** When the server downloaded a stale history. */
+  fetchedAt?: string;
 }
 
 /** Throws when any row is invalid, so that no result comes from partial data. */
@@ -13,6 +15,7 @@ export function parsePriceResponse({
   points,
   dividends,
   isStale,
+  fetchedAt,
 }: components['schemas']['PricesResponse']): FetchedPrices {
   const history: PriceHistory = {
     dates: points.map(point => point.date),
@@ -25,5 +28,5 @@ export function parsePriceResponse({
   if (!isValidHistory(history)) {
     throw new ApiError('server');
   }
-  return {history, isStale};
+  return {history, isStale, fetchedAt};
 }

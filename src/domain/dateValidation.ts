@@ -36,13 +36,6 @@ export function getFirstDate(
   return history?.dates[0] ?? asset.earliestDate;
 }
 
-/** The asset whose history ends too early, when that is the cause of `error`. */
-export function getEndedAsset(error: DateError): Asset | null {
-  return error.type === 'afterHistory' || error.type === 'noCommonDates'
-    ? error.asset
-    : null;
-}
-
 function findCoverageError(
   startDate: CalendarDate,
   coverages: Coverage[],

@@ -1,4 +1,5 @@
 import {getTicker} from '@domain/asset';
+import {isCloseCurrent} from '@domain/priceHistory';
 import type {ScenarioInput} from '@domain/scenarioInput';
 import {findLatestValuationDate, type Holding} from '@domain/scenarioResult';
 import type {Localizer} from './localizer';
@@ -34,7 +35,12 @@ export function buildShareText(
   const {t, formatMoney, formatPercentChange, formatDate} = localizer;
   const {input, holdings, isAmountHidden} = subject;
   const [leader] = holdings;
-  const percent = formatPercentChange(leader.simulation.gainPct);
+  const {currentValue, gainPct, valuationDate} = leader.simulation;
+  const latestDate = findLatestValuationDate(holdings);
+  const percent = formatPercentChange(gainPct);
+  const result = isAmountHidden
+    ? percent
+    : `${formatMoney(currentValue)} (${percent})`;
   return t(
     input.kind === 'compare' ? 'share.message.compare' : 'share.message.single',
     {
@@ -43,10 +49,10 @@ export function buildShareText(
         .map(asset => asset.shortName)
         .join(t('common.assetSeparator')),
       leader: leader.asset.shortName,
-      result: isAmountHidden
-        ? percent
-        : `${formatMoney(leader.simulation.currentValue)} (${percent})`,
-      date: formatDate(findLatestValuationDate(holdings)),
+      result: isCloseCurrent(valuationDate, latestDate)
+        ? result
+        : t('share.datedResult', {result, date: formatDate(valuationDate)}),
+      date: formatDate(latestDate),
     },
   );
 }

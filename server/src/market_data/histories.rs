@@ -1,6 +1,6 @@
 use std::{slice, sync::Arc, time::Duration};
 
-use chrono::Utc;
+use chrono::{DateTime, Utc};
 
 use super::{MarketData, Result, refresh::Resource};
 use crate::{
@@ -17,6 +17,7 @@ const STALE_TTL: Duration = Duration::from_secs(15);
 
 pub struct ServedHistory {
     pub history: PriceHistory,
+    pub fetched_at: DateTime<Utc>,
     /// The history is past its TTL, and the refresh failed.
     pub is_stale: bool,
     /// How long this answer may be cached.
@@ -34,7 +35,7 @@ impl MarketData {
             },
         };
         let ttl = stored.get_remaining_ttl(self.price_ttl).unwrap_or(self.price_ttl.min(STALE_TTL));
-        Ok(ServedHistory { history: stored.value, is_stale, ttl })
+        Ok(ServedHistory { history: stored.value, fetched_at: stored.fetched_at, is_stale, ttl })
     }
 
     async fn refresh_history(self: &Arc<Self>, symbol: &Symbol) -> Result<Stored<PriceHistory>> {

@@ -102,6 +102,19 @@ async fn failed_refresh_serves_the_stored_history_as_stale(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn stale_history_has_the_time_of_its_download(pool: PgPool) {
+    let provider = MockProvider::start().await;
+    start_server(&pool, &provider).await.get_prices("ACME").await;
+    let update = sqlx::query("UPDATE price_histories SET fetched_at = '2020-02-03T04:05:06Z'");
+    update.execute(&pool).await.unwrap();
+    provider.set_text(ACME_PRICES_PATH, 500, "").await;
+
+    let prices = start_server(&pool, &provider).await.get_prices("ACME").await;
+
+    assert_eq!(prices["fetchedAt"], "2020-02-03T04:05:06Z");
+}
+
+#[sqlx::test]
 async fn refresh_timeout_serves_the_stored_history_as_stale(pool: PgPool) {
     let provider = MockProvider::start().await;
     start_server(&pool, &provider).await.get_prices("ACME").await;

@@ -3,7 +3,6 @@ import {getErrorKind, type ApiErrorKind} from '@api/apiError';
 import {QUERY_STALE_TIME_MS, type Runtime} from '@context/runtime';
 import type {CachedPrices} from '@db/queries/priceCacheQueries';
 import type {Asset} from '@domain/asset';
-import {getLastDate} from '@domain/priceHistory';
 
 export interface LoadedPrices extends CachedPrices {
   /** False for a copy from the device's cache, or one that the server could not refresh. */
@@ -18,12 +17,9 @@ async function loadPrices(
   asset: Asset,
 ): Promise<LoadedPrices> {
   try {
-    const {history, isStale} = await api.fetchPrices(asset.symbol);
-    // A stale history is known to have been fresh only on the day of its last close.
-    const fetchedAt = isStale
-      ? `${getLastDate(history)}T12:00:00.000Z`
-      : services.clock.getNow().toISOString();
-    const prices = {history, fetchedAt};
+    const {history, isStale, fetchedAt} = await api.fetchPrices(asset.symbol);
+    const fetchTime = fetchedAt ? new Date(fetchedAt) : services.clock.getNow();
+    const prices = {history, fetchedAt: fetchTime.toISOString()};
     priceCache.writePrices(asset, prices);
     return {...prices, isFresh: !isStale, errorKind: null};
   } catch (error) {

@@ -2,10 +2,9 @@ import {useMemo} from 'react';
 import type {ApiErrorKind} from '@api/apiError';
 import {useIsOffline, useToday} from '@context/RuntimeContext';
 import type {Asset} from '@domain/asset';
-import {getEndedAsset} from '@domain/dateValidation';
 import type {ScenarioInput} from '@domain/scenarioInput';
 import {calculateScenario, type ScenarioResult} from '@domain/scenarioResult';
-import {usePrices, type PricesState} from '../queries/usePrices';
+import {usePrices} from '../queries/usePrices';
 
 export interface PriceFailure {
   asset: Asset;
@@ -24,27 +23,6 @@ export interface ScenarioResultState {
   retry: () => void;
 }
 
-/** An asset that has no history, or only an outdated one that ends too early. */
-function findBlockingFailure(
-  assets: Asset[],
-  {histories, freshHistories, errorKinds}: PricesState,
-  result: ScenarioResult | null,
-): PriceFailure | null {
-  const endedAsset =
-    result?.status === 'invalid' ? getEndedAsset(result.dateError) : null;
-  for (const [index, asset] of assets.entries()) {
-    const errorKind = errorKinds[index];
-    if (errorKind && !histories[index]) {
-      return {asset, errorKind};
-    }
-    if (asset === endedAsset && !freshHistories[index]) {
-      // Without `errorKind`, the request succeeded and the server's own copy is stale.
-      return {asset, errorKind: errorKind ?? 'server'};
-    }
-  }
-  return null;
-}
-
 /** There is a result only when every asset has its whole history. */
 export function useScenarioResult(input: ScenarioInput): ScenarioResultState {
   const today = useToday();
@@ -60,9 +38,11 @@ export function useScenarioResult(input: ScenarioInput): ScenarioResultState {
   );
   const failures = input.assets.flatMap((asset, index) => {
     const errorKind = errorKinds[index];
-    return errorKind ? [{asset, errorKind}] : [];
+    return errorKind
+      ? [{asset, errorKind, hasHistory: histories[index] !== null}]
+      : [];
   });
-  const blockingFailure = findBlockingFailure(input.assets, prices, result);
+  const blockingFailure = failures.find(failure => !failure.hasHistory);
 
   return {
     result: blockingFailure

@@ -39,7 +39,7 @@ export function ResultScreen({
         )
       }>
       <PageScrollView>
-        {holdings && state.isFromCache && (
+        {(holdings || result.status === 'invalid') && state.isFromCache && (
           <CacheBanners state={state} holdings={holdings} />
         )}
         <ResultHeader

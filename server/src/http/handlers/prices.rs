@@ -1,7 +1,7 @@
 use std::sync::Arc;
 
 use axum::{extract::State, http::HeaderMap, response::Response};
-use chrono::NaiveDate;
+use chrono::{DateTime, NaiveDate, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
@@ -43,6 +43,10 @@ pub struct PricesResponse {
     dividends: Vec<Dividend>,
     /// True when a refresh failed, and this is the last complete history that was stored.
     is_stale: bool,
+    /// When a stale history was downloaded. Absent otherwise, so that unchanged prices keep their ETag.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    fetched_at: Option<DateTime<Utc>>,
 }
 
 /// Get an asset's daily closes and dividends
@@ -86,7 +90,7 @@ async fn build_response(
     if from > to {
         return Err(ApiError::InvalidRequest(format!("from ({from}) must not be after to ({to})")));
     }
-    let ServedHistory { mut history, is_stale, ttl } =
+    let ServedHistory { mut history, fetched_at, is_stale, ttl } =
         state.market_data.get_history(&query.symbol).await?;
     history.retain_range(&(from..=to));
     let body = PricesResponse {
@@ -94,6 +98,7 @@ async fn build_response(
         points: history.points,
         dividends: history.dividends,
         is_stale,
+        fetched_at: is_stale.then_some(fetched_at),
     };
     Ok(Arc::new(CachedResponse::encode_json(body, ttl).await))
 }

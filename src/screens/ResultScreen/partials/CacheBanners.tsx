@@ -7,7 +7,8 @@ import type {ResultScreenState} from '@hooks/screens/useResultScreen';
 
 interface CacheBannersProps {
   state: ResultScreenState;
-  holdings: Holding[];
+  /** `null` when the cached prices give a date error. */
+  holdings: Holding[] | null;
 }
 
 /** The date of a cached result's prices, under the error that made the cache necessary. */
@@ -16,10 +17,12 @@ export function CacheBanners({
   holdings,
 }: CacheBannersProps): ReactElement {
   const {t, formatDate} = useLocalizer();
-  const asOfDate = findAsOfDate(
-    holdings.map(({simulation}) => simulation.valuationDate),
-    today,
-  );
+  const closeDates = holdings?.map(({simulation}) => simulation.valuationDate);
+  const cacheText = closeDates
+    ? t('common.pricesAsOf', {
+        date: formatDate(findAsOfDate(closeDates, today)),
+      })
+    : t('result.pricesOutdated');
   const retryAction = {
     label: t(isFetching ? 'common.retrying' : 'common.retry'),
     onPress: retry,
@@ -39,7 +42,7 @@ export function CacheBanners({
       <Banner
         tone="warning"
         icon="history"
-        text={t('common.pricesAsOf', {date: formatDate(asOfDate)})}
+        text={cacheText}
         action={refreshFailure ? undefined : retryAction}
       />
     </>
