@@ -1,5 +1,5 @@
 import type {components} from '@api/schema.generated';
-import {buildDailyRows, filterRows} from '../fixtures/dailyRows';
+import {buildDailyRows, type DailyRow, filterRows} from '../fixtures/dailyRows';
 import exchangeRates from '../fixtures/exchangeRates.json';
 import {decodeSeries, SAMPLE_SERIES} from '../fixtures/sampleSeries';
 import type {RawHistory} from '../fixtures/types';
@@ -35,7 +35,7 @@ export interface FakeApi {
   getEvents(): Schemas['UsageEvent'][];
 }
 
-function createAsset(
+export function createAsset(
   {symbol, name = symbol, shortName = name, type = 'stock'}: AssetFields,
   earliestDate: string,
 ): Asset {
@@ -48,6 +48,29 @@ function createAsset(
     providerId,
     currency: 'USD',
     earliestDate,
+  };
+}
+
+/** The body of `GET /prices` for a fresh history. */
+export function buildPricesBody(
+  {symbol, type}: Asset,
+  rows: DailyRow[],
+): Schemas['PricesResponse'] {
+  return {
+    symbol,
+    points: rows.map(row => ({
+      date: row.date,
+      close: row.close / row.laterSplitFactor,
+      adjClose: type === 'crypto' ? null : row.adjClose,
+    })),
+    dividends: rows
+      .filter(row => row.divCash > 0)
+      .map(row => ({
+        exDate: row.date,
+        payDate: null,
+        amountPerShare: row.divCash / row.laterSplitFactor,
+      })),
+    isStale: false,
   };
 }
 
@@ -83,26 +106,13 @@ export function createFakeApi(options: FakeApiOptions = {}): FakeApi {
     if (!history) {
       return createErrorResponse(404, `unknown symbol "${symbol}"`);
     }
-    const isCrypto = assets.get(symbol)?.type === 'crypto';
     const rows = filterRows(
       buildDailyRows(history),
       query.get('from'),
       query.get('to'),
     );
     return Response.json({
-      symbol,
-      points: rows.map(row => ({
-        date: row.date,
-        close: row.close / row.laterSplitFactor,
-        adjClose: isCrypto ? null : row.adjClose,
-      })),
-      dividends: rows
-        .filter(row => row.divCash > 0)
-        .map(row => ({
-          exDate: row.date,
-          payDate: null,
-          amountPerShare: row.divCash / row.laterSplitFactor,
-        })),
+      ...buildPricesBody(assets.get(symbol)!, rows),
       isStale: history.isStale ?? false,
       fetchedAt: history.fetchedAt,
     } satisfies Schemas['PricesResponse']);

@@ -7,7 +7,7 @@ import type {PriceHistory} from '@domain/priceHistory';
 import {getPriceQuery, type LoadedPrices} from './priceQuery';
 
 /** Arrays are in the order of the assets, and keep their identity while their content is the same. */
-export interface PricesState {
+interface PricesState {
   histories: (PriceHistory | null)[];
   /** `null` also for a history that may lack the latest closes. */
   freshHistories: (PriceHistory | null)[];
